@@ -100,6 +100,8 @@ export default defineConfig([
   },
   {
     files: ON_THE_PHONE,
+    // These run in the reader's WebView, and in Node while bundling.
+    ignores: ["device/reading/worker/**", "device/reading/*.cjs"],
     rules: {
       "no-restricted-globals": [
         "error",

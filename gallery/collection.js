@@ -1,0 +1,85 @@
+import createAlbums from "./albums/albums.js";
+import createCapsules from "./capsules/capsules.js";
+import createCleanup from "./cleanup/cleanup.js";
+import createLibrary from "./library/library.js";
+import createScreenshots from "./screenshots/screenshots.js";
+import createStore from "./storage/store.js";
+import createTrash from "./trash/trash.js";
+import createVault from "./vault/vault.js";
+import wipeVault from "./vault/wipeVault.js";
+
+// In order: each feature is handed those before it.
+const FEATURES = {
+  library: createLibrary,
+  screenshots: createScreenshots,
+  trash: createTrash,
+  albums: createAlbums,
+  capsules: createCapsules,
+  cleanup: createCleanup,
+  vault: createVault
+};
+
+const databaseOf = (services, ownerKey) => services.storage.open(`sandiq-${ownerKey}`);
+
+/** Everything that one owner keeps on this phone. */
+export function createCollection(shared, ownerKey) {
+  const { services, report } = shared;
+  const store = createStore(databaseOf(services, ownerKey), services.clock);
+  const features = {};
+  let markRecovered;
+  const recovered = new Promise((resolve) => (markRecovered = resolve));
+  let isClosed = false;
+
+  for (const [name, createFeature] of Object.entries(FEATURES)) {
+    features[name] = createFeature({ ...shared, ...features, store, ownerKey, recovered });
+  }
+
+  // One feature's failure never stops another's step.
+  const everyFeature = (step) =>
+    Promise.all(
+      Object.values(features)
+        .map(async (feature) => feature[step]?.())
+        .map(reported)
+    );
+  const reported = (work) => work.catch(report);
+
+  const onceRecovered = (step) => async () => {
+    await recovered;
+    if (!isClosed) await everyFeature(step);
+  };
+
+  return {
+    ...features,
+    ownerKey,
+
+    async loadFirstScreen() {
+      await store.open();
+      await features.library.loadFirstScreen();
+    },
+
+    async loadTheRest() {
+      await features.library.loadTheRest();
+      await everyFeature("recover");
+      markRecovered();
+    },
+
+    resume: onceRecovered("resume"),
+    workInBackground: onceRecovered("workInBackground"),
+
+    async close() {
+      isClosed = true;
+      await everyFeature("close");
+      await store.close();
+    }
+  };
+}
+
+/** Erases a closed collection. The phone's own photos stay. Safe to repeat. */
+export async function wipeCollection(services, ownerKey) {
+  await wipeVault(services, ownerKey);
+  await databaseOf(services, ownerKey).clear();
+  await services.photos.clearCaches();
+  const { notifications } = services;
+  const owned = (await notifications.pendingIds()).filter((id) => id.startsWith(ownerKey));
+  await Promise.all(owned.map((id) => notifications.cancel(id)));
+}

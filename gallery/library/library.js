@@ -1,0 +1,52 @@
+import { computed, signal } from "@preact/signals-core";
+import { PAGE_SIZE } from "../storage/table.js";
+import createCatalog from "./catalog.js";
+import createScanner, { grantsAccess } from "./scanner.js";
+import createSizes from "./sizes.js";
+
+const FIRST_SCREEN_PHOTOS = 60;
+const ALL = "all";
+
+/** The phone's photos, as every other feature sees them. */
+export default function createLibrary(context) {
+  const { store } = context;
+  const catalog = createCatalog(context);
+  const { group, isScreenshot } = catalog.forFeatures;
+  const firstScreen = store.record("firstScreen", { pages: [] });
+  const photos = group(() => ALL);
+  const screenshots = group((id) => isScreenshot(id) && ALL);
+  const isLoaded = signal(false);
+
+  async function rememberFirstScreen() {
+    const newest = photos.timeline(ALL).slice(0, FIRST_SCREEN_PHOTOS);
+    const pages = [...new Set(newest.map((id) => Math.floor(id / PAGE_SIZE)))];
+    if (pages.some((page) => !firstScreen.value.pages.includes(page))) {
+      await firstScreen.update({ pages });
+    }
+  }
+
+  const scanner = createScanner({ ...context, catalog }, rememberFirstScreen);
+
+  return {
+    ...catalog.forFeatures,
+    ...scanner.forFeatures,
+    isLoaded,
+    hasAccess: computed(() => grantsAccess(scanner.forFeatures.access.value)),
+    photos: () => photos.timeline(ALL),
+    screenshots: () => screenshots.timeline(ALL),
+    sizes: createSizes(context, catalog.forFeatures),
+
+    async loadFirstScreen() {
+      await Promise.all([store.loadPages(firstScreen.value.pages), scanner.checkAccess()]);
+      catalog.index.publish();
+    },
+
+    async loadTheRest() {
+      await store.loadAll();
+      catalog.index.publish();
+      isLoaded.value = true;
+    },
+
+    resume: scanner.forFeatures.refresh
+  };
+}

@@ -1,0 +1,72 @@
+import { computed, effect } from "@preact/signals-core";
+import createQuickPass from "./quickPass.js";
+import createThoroughPass from "./thoroughPass.js";
+
+const AWAKE_TAG = "reading";
+
+/** Both reading passes, as the screens see them. */
+export default function createReading(context, ledger) {
+  const { services, store, network, report } = context;
+  const quick = createQuickPass(context, ledger);
+  const thorough = createThoroughPass(context, ledger, quick);
+  const passes = [quick, thorough];
+  const countAt = (pass) => ledger.byPass.timeline(pass).length;
+  const unreadCount = computed(() => countAt("unread") + countAt("quick"));
+  const isBusy = computed(() => quick.isBusy.value || thorough.isBusy.value);
+  const keepsAwake = computed(() => thorough.isReadingAll.value && isBusy.value);
+  const startPasses = () => passes.forEach((pass) => pass.start());
+  let hasResumed = false;
+
+  const watchers = [
+    effect(() => {
+      if (!keepsAwake.value) return undefined;
+      services.keepAwake.hold(AWAKE_TAG).catch(report);
+      return () => void services.keepAwake.release(AWAKE_TAG).catch(report);
+    }),
+    unreadCount.subscribe((count) => {
+      if (count === 0) thorough.isReadingAll.value = false;
+    }),
+    // Cloud-only originals were waiting for this.
+    network.subscribe(({ wifi }) => wifi && hasResumed && startPasses())
+  ];
+
+  function resume() {
+    hasResumed = true;
+    thorough.renewAllowance();
+    startPasses();
+  }
+
+  return {
+    isBusy,
+    resume,
+
+    status: computed(() => ({
+      isBusy: isBusy.value,
+      isReadingAll: thorough.isReadingAll.value,
+      isReaderDown: thorough.isResting.value,
+      unreadCount: unreadCount.value,
+      unreadableCount: countAt("unreadable"),
+      timeLeft: unreadCount.value * thorough.pace.value
+    })),
+
+    readAll() {
+      thorough.isReadingAll.value = unreadCount.value > 0;
+      startPasses();
+    },
+
+    stopReadingAll: () => void (thorough.isReadingAll.value = false),
+
+    async retryUnreadable(ids = ledger.byPass.timeline("unreadable").slice()) {
+      await store.change((draft) => {
+        ids.forEach((id) => ledger.patch(draft, id, { pass: "quick", doubt: 1 }));
+      });
+      thorough.putFirst(ids);
+      resume();
+    },
+
+    close() {
+      watchers.forEach((stop) => stop());
+      passes.forEach((pass) => pass.stop());
+    }
+  };
+}
