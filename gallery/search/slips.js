@@ -1,0 +1,67 @@
+import { ANY, link, node } from "./automaton.js";
+import { KEEP, RESPELL, SLIP } from "./grades.js";
+import { CYRILLIC, LATIN, scriptOf } from "./letters.js";
+import { DIGRAPHS, OTHER_DIGRAPHS } from "./spellings.js";
+
+const LATIN_SOUNDS = [ANY, ...new Set(DIGRAPHS.map(([latin]) => latin))];
+const TYPED_DIGRAPHS = [...DIGRAPHS, ...OTHER_DIGRAPHS.filter(([latin]) => /^.h$/.test(latin))];
+
+export const isTrusted = ({ effect }) => effect === KEEP || effect === RESPELL;
+
+/**
+ * Adds one slip to a word's pattern: a letter changed, added, dropped, or swapped with the next.
+ * `places` has a node for each place in the word. A slip in the last letter leads to `changedEnd`
+ * or `droppedEnd` instead, or it would match every word that starts with the letters before it.
+ */
+export function addSlips({ word, script, steps, places, changedEnd, droppedEnd }) {
+  const crosses = script !== scriptOf(word);
+  const sounds = crosses && script === LATIN ? LATIN_SOUNDS : [ANY];
+  const anySoundTo = places.map((place, at) => {
+    const before = node();
+    for (const sound of sounds) link(before, sound, at === word.length ? changedEnd : place);
+    return before;
+  });
+  const dropOrChange = (from, to) => {
+    link(places[from], "", to === word.length ? droppedEnd : places[to], SLIP);
+    link(places[from], "", anySoundTo[to], SLIP);
+  };
+  const slip = (from, letters, to) => link(places[from], letters, places[to], SLIP);
+
+  const stepsFrom = places.map(() => []);
+  for (const step of steps) if (isTrusted(step)) stepsFrom[step.from].push(step);
+
+  for (let from = 0; from < word.length; from++) {
+    link(places[from], "", anySoundTo[from], SLIP);
+    dropOrChange(from, from + 1);
+    for (const { to, letters, effect } of stepsFrom[from]) {
+      for (const next of stepsFrom[to]) slip(from, next.letters + letters, next.to);
+      if (!crosses || effect !== KEEP) continue;
+      if (to - from > 1) dropOrChange(from, to);
+      if (letters.length === 2) {
+        const [one, two] = letters;
+        for (const broken of [one + ANY, ANY + two, two + one, one + ANY + two]) {
+          slip(from, broken, to);
+        }
+      }
+    }
+    if (crosses && script === CYRILLIC) addBrokenDigraphs(word, from, stepsFrom[from + 1], slip);
+  }
+}
+
+/** One slip inside a typed sh or ya, which in Cyrillic would count as two. */
+function addBrokenDigraphs(word, from, middleSteps, slip) {
+  const first = word[from];
+  const second = word[from + 1];
+  if (!second) return;
+  for (const { 0: typed, 1: letter } of TYPED_DIGRAPHS) {
+    const isSwapped = first === typed[1] && second === typed[0];
+    if (isSwapped || (first === typed[0]) !== (second === typed[1])) slip(from, letter, from + 2);
+    if (first !== typed[0] || word[from + 2] !== typed[1]) continue;
+    slip(from, letter, from + 3);
+    for (const { to, letters } of middleSteps) {
+      if (to !== from + 2) continue;
+      slip(from, letter + letters, from + 3);
+      slip(from, letters + letter, from + 3);
+    }
+  }
+}
