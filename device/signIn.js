@@ -1,4 +1,4 @@
-import { AuthRequest, exchangeCodeAsync, makeRedirectUri, TokenError } from "expo-auth-session";
+import { AuthRequest, exchangeCodeAsync, makeRedirectUri } from "expo-auth-session";
 import * as Linking from "expo-linking";
 import { SIGNED_IN_PATH } from "../constants/links.js";
 import SandiqError from "../utils/SandiqError.js";
@@ -45,7 +45,9 @@ export default function createSignIn(serverUrl) {
         const request = { ...client, code, extraParams: { code_verifier: verifier } };
         return (await exchangeCodeAsync(request, endpoints)).accessToken;
       } catch (cause) {
-        throw new SandiqError(cause instanceof TokenError ? "refused" : "unreachable", { cause });
+        throw new SandiqError(cause.code === "invalid_grant" ? "refused" : "unreachable", {
+          cause
+        });
       }
     }
   };

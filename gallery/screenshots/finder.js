@@ -6,7 +6,7 @@ import createSearchIndex from "../search/searchIndex.js";
 const FORMS_PER_READ = 250;
 
 /** Keeps the search index in step with the stored texts. It is loaded when first wanted. */
-export default function createFinder({ services, store, library }, ledger) {
+export default function createFinder({ services, store, library, presence }, ledger) {
   const forms = store.documents("searchForms");
   const index = createSearchIndex();
   const revision = signal(0);
@@ -48,6 +48,8 @@ export default function createFinder({ services, store, library }, ledger) {
     }
     writtenMeanwhile.clear();
     isLoaded.value = true;
+    // Search is right from here on. This only makes it faster.
+    for (const steps = index.prepare(); !steps.next().done;) await presence.giveWay();
   }
 
   return {

@@ -4,7 +4,6 @@ import { doubtOf, isMisread } from "./readings.js";
 /**
  * What is known of each screenshot. Its state holds:
  * - `pass`: "quick", "thorough" or "unreadable", with the quick pass's `doubt`;
- * - `revision`, which counts changes of its text, so that a late answer can be told from a fresh one;
  * - `sort`: "queued" or "failed", and absent when there is nothing to send;
  * - `category`, the sorter's. One set by hand is kept apart and always wins.
  */
@@ -13,6 +12,9 @@ export default function createLedger({ store, library }) {
   const chosenCategories = store.table("chosenCategories");
   const texts = store.documents("texts");
   const textListeners = [];
+  // Counts each text's changes since launch, so that a late answer can be told from a fresh one.
+  const revisions = new Map();
+  const revisionOf = (id) => revisions.get(id) ?? 0;
 
   const group = (groupOf) =>
     library.group(
@@ -22,6 +24,7 @@ export default function createLedger({ store, library }) {
 
   function writeText(draft, id, text) {
     draft.set(texts, id, text);
+    draft.afterSave(() => revisions.set(id, revisionOf(id) + 1));
     textListeners.forEach((listener) => listener(draft, id, text));
   }
 
@@ -51,6 +54,7 @@ export default function createLedger({ store, library }) {
   return {
     states,
     texts,
+    revisionOf,
     byCategory: group((state, chosen) => chosen ?? state?.category ?? PENDING),
     byPass: group((state) => (state?.pass === "thorough" ? null : (state?.pass ?? "unread"))),
     bySort: group((state, chosen) => !chosen && state?.sort),
@@ -59,7 +63,8 @@ export default function createLedger({ store, library }) {
     onText: (listener) => void textListeners.push(listener),
 
     infoOf(id) {
-      const { pass = "unread", sort, category, revision } = states.get(id) ?? {};
+      const { pass = "unread", sort, category } = states.get(id) ?? {};
+      const revision = revisionOf(id);
       const chosen = chosenCategories.get(id);
       return { pass, sort, revision, category: chosen ?? category, isChosen: Boolean(chosen) };
     },
@@ -72,7 +77,6 @@ export default function createLedger({ store, library }) {
         draft.set(states, photo.id, {
           pass,
           doubt: pass === "quick" ? Number(doubtOf(text).toFixed(1)) : undefined,
-          revision: (before.revision ?? 0) + Number(isChanged),
           ...nextSortState(before, { pass, text, isChanged })
         });
         if (isChanged) writeText(draft, photo.id, text);

@@ -13,7 +13,7 @@ export default function createSortBatches(context, ledger, canSend) {
   const backoff = store.record("sortBackoff", NO_BACKOFF);
   const lastRequest = signal(null);
   const isQueued = (id) => ledger.bySort.keyOf(id) === "queued";
-  const revisionOf = (id) => ledger.states.peek(id)?.revision;
+  const { revisionOf } = ledger;
 
   library.onForget((draft) => draft.afterSave(() => (lastRequest.value = null)));
 

@@ -13,9 +13,12 @@ export function serverOf(phone) {
  * Starts the rules on a simulated phone, ending any earlier launch as a kill would. Returns the
  * gallery and the features of its collection.
  */
-export default async function launchGallery(phone, { signIn = true, settle = true } = {}) {
+export default async function launchGallery(
+  phone,
+  { signIn = true, settle = true, inBackground } = {}
+) {
   const server = serverOf(phone);
-  const services = phone.launch();
+  const services = phone.launch({ inBackground });
   const gallery = createGallery({ ...services, ...server.servicesFor(services) });
   services.backgroundTask.define(gallery.workInBackground);
   await services.backgroundTask.schedule();
