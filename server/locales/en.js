@@ -7,7 +7,7 @@ export default {
     ways: "Where to send the code",
     phone: { tab: "Phone", label: "Phone number", example: "90 123 45 67" },
     mail: { tab: "Email", label: "Email address", example: "name@example.com" },
-    phoneHint: "For a number in Uzbekistan you can leave out +998.",
+    phoneHint: "In Uzbekistan you can leave out +998.",
     submit: "Send code",
     promise: "Your photos never leave your phone."
   },
