@@ -59,6 +59,7 @@ export default function createAccount(context) {
 
     /** Whose collection is open: the session's, or one visited for its vault while signed out. */
     ownerKey: computed(() => visitedKey.value ?? session.value?.ownerKey ?? null),
+    isVisiting: computed(() => visitedKey.value !== null),
     ownerKeys: computed(() => saved.value.ownerKeys),
 
     needsSignIn: computed(

@@ -1,1 +1,53 @@
-export default {};
+export default {
+  appName: "Sandiq",
+  back: "Назад",
+  cancel: "Отмена",
+  close: "Закрыть",
+  continue: "Продолжить",
+  delete: "Удалить",
+  done: "Готово",
+  next: "Далее",
+  notNow: "Не сейчас",
+  ok: "Понятно",
+  retry: "Повторить",
+  save: "Сохранить",
+  undo: "Отменить",
+  clearSearch: "Очистить поиск",
+  loading: "Загрузка",
+  step: "Шаг {{step}} из {{total}}",
+  photos_one: "{{count}} фото",
+  photos_few: "{{count}} фото",
+  photos_many: "{{count}} фото",
+
+  couldNotOpen: "Sandiq не открылся",
+  crashed: "Что-то пошло не так",
+  photosAreSafe: "Ваши фото не пострадали.",
+  startAgain: "Вернуться к фото",
+
+  tabs: {
+    library: "Галерея",
+    screenshots: "Скриншоты",
+    cleanup: "Уборка",
+    capsules: "Капсулы",
+    vault: "Сейф",
+    withDue: "{{label}}, можно открыть: {{count}}"
+  },
+
+  datePatterns: { date: "d MMMM y", day: "d MMMM" },
+  byteUnits: { byte: "Б", kilobyte: "КБ", megabyte: "МБ", gigabyte: "ГБ", terabyte: "ТБ" },
+  // In the accusative, to follow «через» or «на».
+  timeUnits: {
+    days_one: "{{count}} день",
+    days_few: "{{count}} дня",
+    days_many: "{{count}} дней",
+    hours_one: "{{count}} час",
+    hours_few: "{{count}} часа",
+    hours_many: "{{count}} часов",
+    minutes_one: "{{count}} минуту",
+    minutes_few: "{{count}} минуты",
+    minutes_many: "{{count}} минут",
+    seconds_one: "{{count}} секунду",
+    seconds_few: "{{count}} секунды",
+    seconds_many: "{{count}} секунд"
+  }
+};

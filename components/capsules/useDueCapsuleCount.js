@@ -1,0 +1,3 @@
+export default function useDueCapsuleCount() {
+  return 0;
+}

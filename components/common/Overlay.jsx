@@ -1,0 +1,48 @@
+import { useEffect, useEffectEvent, useRef } from "react";
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import colors from "../../constants/colors.js";
+import { space } from "../../constants/layout.js";
+
+/**
+ * What a dialog or a sheet stands on. `onClose` asks to close it, by Back or a tap outside, and
+ * `onClosed` says that it has gone. iOS shows one at a time, so open the next only then.
+ */
+export default function Overlay({ visible, label, onClose, onClosed, style, children }) {
+  const { top } = useSafeAreaInsets();
+  const wasVisible = useRef(visible);
+  const reportClosed = useEffectEvent(() => onClosed?.());
+
+  // Android has no `onDismiss`, and removes the window at once.
+  useEffect(() => {
+    if (Platform.OS === "android" && wasVisible.current && !visible) reportClosed();
+    wasVisible.current = visible;
+  }, [visible]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      visible={visible}
+      onRequestClose={onClose}
+      onDismiss={onClosed}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[styles.room, { paddingTop: top + space.list }, style]}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: "absolute", inset: 0, backgroundColor: colors.scrim },
+  room: { flex: 1, pointerEvents: "box-none" }
+});

@@ -1,0 +1,43 @@
+import { Children } from "react";
+import { Text as NativeText, StyleSheet } from "react-native";
+import colors from "../../constants/colors.js";
+import { space } from "../../constants/layout.js";
+import type, { fonts } from "../../constants/type.js";
+
+// Caveat has no U+02BB.
+const inCaveat = (part) => (typeof part === "string" ? part.replaceAll("ʻ", "‘") : part);
+
+/** `variant` is a name in constants/type.js, and `color` one in constants/colors.js. */
+export default function Text({
+  variant = "body",
+  color = "text",
+  strong,
+  centered,
+  style,
+  children,
+  ...rest
+}) {
+  const isHand = type[variant].fontFamily === fonts.hand;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        type[variant],
+        { color: colors[color] },
+        isHand ? styles.hand : strong && styles.strong,
+        centered && styles.centered,
+        style
+      ]}
+      {...rest}
+    >
+      {isHand ? Children.map(children, inCaveat) : children}
+    </NativeText>
+  );
+}
+
+const styles = StyleSheet.create({
+  strong: { fontFamily: fonts.strong },
+  centered: { textAlign: "center" },
+  // Its slanted last letter would be clipped.
+  hand: { paddingRight: space.xs }
+});

@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { space } from "../../constants/layout.js";
+import { useCollection } from "../../contexts/CollectionContext.js";
+import { useServices } from "../../contexts/GalleryContext.js";
+import useAction from "../../contexts/useAction.js";
+import useSignal from "../../contexts/useSignal.js";
+import Banner from "../common/Banner.jsx";
+import Card from "../common/Card.jsx";
+import MascotMessage from "../common/MascotMessage.jsx";
+
+/** A body that needs the photos. With `showsLimited` it also says when only some are shared. */
+export default function PhotoAccessGate({ showsLimited, children }) {
+  const { t } = useTranslation("onboarding");
+  const { links } = useServices();
+  const { library } = useCollection();
+  const access = useSignal(library.access);
+  const [openSettings] = useAction(() => links.openSettings());
+  const [pickMore] = useAction(library.pickMore);
+
+  if (access === "denied") {
+    return (
+      <ScrollView contentContainerStyle={styles.room}>
+        <Card style={styles.card}>
+          <MascotMessage
+            mood="sleepy"
+            title={t("denied.title")}
+            message={t("denied.message")}
+            action={{ label: t("denied.openSettings"), onPress: openSettings }}
+          />
+        </Card>
+      </ScrollView>
+    );
+  }
+
+  return (
+    <>
+      {showsLimited && access === "limited" && (
+        <Banner
+          inset
+          icon="image-lock-outline"
+          message={t("limited.message")}
+          action={{ label: t("limited.pickMore"), onPress: pickMore }}
+        />
+      )}
+      {children}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flexGrow: 1, justifyContent: "center", padding: space.list },
+  card: { paddingBottom: space.gutter }
+});
