@@ -17,6 +17,7 @@ export default function createAppState({ habits, changed }) {
 
   return {
     current,
+    listeners,
     set: (state) => update(() => (chosen = state)),
     ownerIsAway: () => chosen === "background",
 

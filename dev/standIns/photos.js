@@ -24,11 +24,16 @@ export default function photosService(world, app, { makeThumbnail }) {
     return library.access();
   }
 
-  async function pickMore() {
-    if (library.access() !== "limited") return;
+  async function showPicker() {
     const answer = await prompts.ask(app, "pickMore");
     const picked = answer === true ? library.all().map((photo) => photo.assetId) : answer || [];
     for (const assetId of picked) library.change(assetId, { shared: true });
+  }
+
+  async function pickMore() {
+    if (library.access() !== "limited") return;
+    if (habits.waitsForPicker) await showPicker();
+    else app.track(() => showPicker().then(announce));
   }
 
   function add({ name, bytes }) {
@@ -94,7 +99,9 @@ export default function photosService(world, app, { makeThumbnail }) {
 
   function list({ by = "createdAt", offset = 0, limit }) {
     const page = library.inOrder(by).slice(offset, offset + limit);
-    return page.map(toAsset);
+    return page.map((photo) =>
+      toAsset(photo.unmeasured ? { ...photo, width: null, height: null } : photo)
+    );
   }
 
   return {

@@ -5,8 +5,9 @@ export default function createShare({ appState, changed, habits, pictures }) {
     app.service("share", {
       async photos(items) {
         if (!items.length) return;
-        items.forEach(({ assetId, name }, index) => {
-          pictures.leaveCopy(`shared/${sheets.length}/${index}/${name}`, pictures.open(assetId));
+        const photos = items.map(({ assetId }) => pictures.open(assetId));
+        items.forEach(({ name }, index) => {
+          pictures.leaveCopy(`shared/${sheets.length}/${index}/${name}`, photos[index]);
         });
         sheets.push(items.map(({ assetId, name }) => ({ assetId, name })));
         changed();

@@ -19,6 +19,7 @@ import photosService from "./photos.js";
 import createPictures, { madeUpThumbnail } from "./pictures.js";
 import createPrompts from "./prompts.js";
 import readerServices from "./readers.js";
+import createScreenGuard from "./screenGuard.js";
 import createShare from "./share.js";
 import createSmallServices from "./smallServices.js";
 import createStorage from "./storage.js";
@@ -87,6 +88,7 @@ export default function createSimulatedPhone({
   const biometrics = createBiometrics(world);
   const backgroundTask = createBackgroundTask(world);
   const notifications = createNotifications(world);
+  const screenGuard = createScreenGuard(world);
   const share = createShare(world);
   const smallServices = createSmallServices(world);
 
@@ -109,6 +111,7 @@ export default function createSimulatedPhone({
       appState: appState.serviceFor(app),
       backgroundTask: backgroundTask.serviceFor(app),
       notifications: notifications.serviceFor(app),
+      screenGuard: screenGuard.serviceFor(app),
       share: share.serviceFor(app),
       ...readerServices(world, app),
       ...smallServices.servicesFor(app)
@@ -165,6 +168,7 @@ export default function createSimulatedPhone({
     keychain: keychain.controls,
     biometrics: biometrics.controls,
     notifications: notifications.controls,
+    screenGuard: screenGuard.controls,
     share: share.controls,
     ...smallServices.records,
     dump: () => ({

@@ -1,6 +1,5 @@
 /** The services that only need to note what they were asked. */
 export default function createSmallServices({ changed }) {
-  const screenGuard = { isProtected: false };
   const keepAwake = { tags: new Set() };
   const haptics = { played: [] };
   const clipboard = { text: null };
@@ -15,15 +14,8 @@ export default function createSmallServices({ changed }) {
   const play = (kind) => () => void haptics.played.push(kind);
 
   function servicesFor(app) {
-    app.onDeath(() => {
-      screenGuard.isProtected = false;
-      keepAwake.tags.clear();
-    });
+    app.onDeath(() => keepAwake.tags.clear());
     return {
-      screenGuard: app.service("screenGuard", {
-        protect: noted(() => (screenGuard.isProtected = true)),
-        release: noted(() => (screenGuard.isProtected = false))
-      }),
       keepAwake: app.service("keepAwake", {
         hold: noted((tag) => keepAwake.tags.add(tag)),
         release: noted((tag) => keepAwake.tags.delete(tag))
@@ -42,5 +34,5 @@ export default function createSmallServices({ changed }) {
     };
   }
 
-  return { servicesFor, records: { screenGuard, keepAwake, haptics, clipboard, links } };
+  return { servicesFor, records: { keepAwake, haptics, clipboard, links } };
 }
