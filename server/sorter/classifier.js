@@ -1,0 +1,51 @@
+// The two judges are trained apart and err apart, so their scores are added.
+const WORDS_SAY = 0.5;
+const NETWORK_SAY = 0.5;
+const SURE_ENOUGH = 0.35;
+
+/** Adds row `row` of a matrix whose rows are as long as `sums`, times `factor`. */
+function addRow(sums, matrix, row, factor) {
+  const width = sums.length;
+  for (let i = 0, at = row * width; i < width; i++, at++) sums[i] += matrix[at] * factor;
+}
+
+/** A dense layer. The matrix has a row for each input, then a row of biases. */
+function applyLayer(matrix, inputs) {
+  const sums = new Array(matrix.length / (inputs.length + 1)).fill(0);
+  addRow(sums, matrix, inputs.length, 1);
+  for (let row = 0; row < inputs.length; row++) {
+    if (inputs[row] !== 0) addRow(sums, matrix, row, inputs[row]);
+  }
+  return sums;
+}
+
+export const bucketValue = (buckets) => 1 / Math.sqrt(buckets.length + 10);
+
+export function scoreWords({ categories, wordWeights }, buckets) {
+  const scores = new Array(categories.length).fill(0);
+  const value = bucketValue(buckets);
+  for (let i = 0; i < buckets.length; i++) addRow(scores, wordWeights, buckets[i], value);
+  return scores;
+}
+
+export function runNetwork({ hiddenWeights, outputWeights }, measures) {
+  const hidden = applyLayer(hiddenWeights, measures).map((sum) => Math.max(0, sum));
+  return { hidden, scores: applyLayer(outputWeights, hidden) };
+}
+
+export function softmax(scores) {
+  const top = Math.max(...scores);
+  const odds = scores.map((score) => Math.exp(score - top));
+  const total = odds.reduce((sum, value) => sum + value);
+  return odds.map((value) => value / total);
+}
+
+export function classify(model, { buckets, measures }) {
+  const byWords = scoreWords(model, buckets);
+  const byNetwork = runNetwork(model, measures).scores;
+  const chances = softmax(
+    byWords.map((score, i) => WORDS_SAY * score + NETWORK_SAY * byNetwork[i])
+  );
+  const best = Math.max(...chances);
+  return best >= SURE_ENOUGH ? model.categories[chances.indexOf(best)] : "other";
+}
