@@ -37,7 +37,7 @@ function securityHeaders(appOrigins) {
  * web origins that run the app: each may call the API, and be redirected to at /signed-in.
  */
 export default function createApp(parts) {
-  const { db, sortingDb, sorter, limits, logger, trustProxy = false, appOrigins = [] } = parts;
+  const { db, sortingDb, limits, logger, trustProxy = false, appOrigins = [] } = parts;
   const redirectUris = [`${APP_SCHEME}/`, ...appOrigins].map((origin) => `${origin}/signed-in`);
   const limiter = createLimiter(db, limits);
   const signIn = createSignIn({ db, limiter, channels: createChannels({ ...parts, limiter }) });
@@ -52,7 +52,7 @@ export default function createApp(parts) {
     response.set("Cache-Control", "no-store");
     next();
   });
-  app.use(sortRoutes({ db: sortingDb, limiter: createLimiter(sortingDb, limits), sorter }));
+  app.use(sortRoutes({ ...parts, db: sortingDb, limiter: createLimiter(sortingDb, limits) }));
   app.use(signInPageRoutes({ signIn, redirectUris }));
   app.use(accountRoutes({ db, signIn, redirectUris }));
   app.get("/health", async (request, response) => {

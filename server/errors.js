@@ -24,6 +24,7 @@ export const ERRORS = {
   body_too_large: [413, "The body is too large."],
   unsupported_media_type: [415, "The body must be uncompressed application/json in UTF-8."],
   rate_limited: [429, "A limit was reached. Try again after Retry-After seconds."],
+  busy: [429, "Too many batches are waiting. Try again after Retry-After seconds."],
   sms_paused: [429, "Today's SMS budget is spent."],
   internal_error: [500, "The server failed."],
   unavailable: [503, "The database cannot be reached."],

@@ -12,8 +12,7 @@ export default async function openService({ databaseUrl, databaseTimeout = 4000,
 
   const pool = (connections, timeout) => connect(databaseUrl, { connections, timeout, logger });
   const db = pool(5, databaseTimeout);
-  // Sorting queues for a few connections of its own. However long that queue grows, few batches
-  // are sorted in one turn of the event loop, and sign-in gets its turn between them.
+  // Sorting has connections of its own, so that a flood of it leaves sign-in's free.
   const sortingDb = pool(4, databaseTimeout);
   const housekeepingDb = pool(1, HOUSEKEEPING_TIMEOUT);
 

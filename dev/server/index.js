@@ -6,6 +6,7 @@ import listen from "../../server/http/listen.js";
 import { limitsFor } from "../../server/limits.js";
 import createLogger from "../../server/logger.js";
 import openService from "../../server/openService.js";
+import createSorter from "../../server/sorter/index.js";
 import createInbox from "./createInbox.js";
 
 const EVERY_INTERFACE = ["0.0.0.0", "::"];
@@ -31,7 +32,7 @@ export async function startDevServer({
   sorter,
   ...parts
 }) {
-  sorter ??= await (await import("../../server/sorter/index.js")).default();
+  sorter ??= await createSorter();
   const inbox = createInbox();
   const app = express().disable("x-powered-by");
   const listener = await listen(app, { host, port });

@@ -6,15 +6,21 @@ import { ERRORS } from "../../server/errors.js";
 import { serverForTests } from "./support/testServer.js";
 
 const sorted = [];
+let holdUp;
 const sorter = {
   async sort(items) {
     sorted.push(items);
+    await holdUp;
     const breaking = items.find(({ id }) => id === "breaks");
     if (breaking) throw new TypeError(`Cannot sort ${breaking.text}`);
     return items.map(({ id }) => ({ id, category: "recipes" }));
   }
 };
-const server = serverForTests({ sorter, appOrigins: ["http://localhost:8081"] });
+const server = serverForTests({
+  sorter,
+  maxWaitingBatches: 10,
+  appOrigins: ["http://localhost:8081"]
+});
 
 let session;
 const sort = async (options) => {
@@ -68,6 +74,18 @@ test("any JSON is either sorted or refused as the client's fault", async () => {
   };
   const anyJson = fc.oneof(fc.jsonValue(), nearMiss);
   await fc.assert(fc.asyncProperty(anyJson, isAnswered), { seed: 1, numRuns: 60 });
+});
+
+test("past a full queue a batch is told to come back, and other calls are still answered", async () => {
+  let release;
+  holdUp = new Promise((resolve) => (release = resolve));
+  const replies = Array.from({ length: 12 }, () => sort({ json: items(1) }));
+  const { status, body, headers } = await Promise.race(replies);
+  const token = await signIn(server, "meanwhile@example.com").finally(release);
+
+  assert.deepEqual([status, body.error, headers.get("Retry-After")], [429, "busy", "30"]);
+  assert.ok(token);
+  assert.equal((await Promise.all(replies)).filter((reply) => reply.status === 200).length, 11);
 });
 
 test("no token, or one that was never given, gets 401", async () => {
