@@ -1,4 +1,4 @@
-import { fingerprintOf, isEditOf, isSamePhoto } from "./identity.js";
+import { fingerprintOf, isSameOrEdited, isSamePhoto } from "./identity.js";
 import {
   assetIdOfRecord,
   decodeRecord,
@@ -43,7 +43,7 @@ export default async function createReconciler({ catalog, store, clock }) {
   function recognise(asset) {
     const id = idsByAsset.get(asset.assetId);
     const photo = id !== undefined && records.peek(id) && decodeRecord(records.peek(id));
-    return photo && (isSamePhoto(photo, asset) || isEditOf(photo, asset)) ? { id, photo } : null;
+    return photo && isSameOrEdited(photo, asset) ? { id, photo } : null;
   }
 
   const recordOf = (asset, isScreenshot, { keepsDate, takenAt } = {}) => {
@@ -97,8 +97,12 @@ export default async function createReconciler({ catalog, store, clock }) {
           continue;
         }
         if (id < knownCount) seen[id] = 1;
-        const isCurrent = !photo.isMissing && photo.isScreenshot === isScreenshot(asset);
-        if (!isCurrent || !isSamePhoto(photo, asset)) changed.push({ id, asset });
+        const isOutdated =
+          photo.isMissing ||
+          photo.isScreenshot !== isScreenshot(asset) ||
+          (asset.width && !photo.width) ||
+          !isSamePhoto(photo, asset);
+        if (isOutdated) changed.push({ id, asset });
       }
       if (unknown.size && !idsByFingerprint) await indexFingerprints();
       if (changed.length || unknown.size) {

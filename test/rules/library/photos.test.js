@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY } from "../../../constants/time.js";
 import createSimulatedPhone from "../../../dev/standIns/simulatedPhone.js";
+import { isSamePhoto } from "../../../gallery/library/identity.js";
 import looksLikeScreenshot from "../../../gallery/library/looksLikeScreenshot.js";
 import launchGallery, { idOf, leaveAndReturn, namesOf } from "../../support/launchGallery.js";
 
@@ -109,4 +110,14 @@ test("a cropped screenshot is measured and read again", async () => {
   await leaveAndReturn(phone, () => phone.photos.edit(assetId, crop));
   await library.sizes.measure([id]);
   assert.deepEqual([library.sizes.get(id), await screenshots.readText(id)], [300, "public"]);
+});
+
+test("dimensions that the system gives only on a lookup do not make it another photo", async () => {
+  const phone = createSimulatedPhone({ profile: "android" });
+  const assetId = phone.photos.add({ unmeasured: true });
+  const { gallery, library } = await launchGallery(phone);
+  const photo = library.photo(library.photos().at(0));
+  const [asset] = await gallery.services.photos.lookup([assetId]);
+  assert.ok(!photo.width && asset.width);
+  assert.ok(isSamePhoto(photo, asset));
 });
