@@ -1,0 +1,18 @@
+import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
+import { defineTask } from "expo-task-manager";
+
+const NAME = "sandiq-upkeep";
+const SHORTEST_INTERVAL_MINUTES = 15;
+
+export default {
+  define: (run) =>
+    defineTask(NAME, async () => {
+      try {
+        await run();
+        return BackgroundTaskResult.Success;
+      } catch {
+        return BackgroundTaskResult.Failed;
+      }
+    }),
+  schedule: () => registerTaskAsync(NAME, { minimumInterval: SHORTEST_INTERVAL_MINUTES })
+};

@@ -1,0 +1,12 @@
+import { NetworkStateType, addNetworkStateListener, getNetworkStateAsync } from "expo-network";
+import { untilEnded } from "./system.js";
+
+function toState({ type, isConnected, isInternetReachable }) {
+  const online = Boolean(isConnected && isInternetReachable);
+  return { online, wifi: online && type === NetworkStateType.WIFI };
+}
+
+export default {
+  state: async () => toState(await getNetworkStateAsync()),
+  subscribe: (listener) => untilEnded(addNetworkStateListener((state) => listener(toState(state))))
+};
