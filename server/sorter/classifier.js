@@ -1,6 +1,6 @@
 // The two judges are trained apart and err apart, so their scores are added.
-const WORDS_SAY = 0.5;
-const NETWORK_SAY = 0.5;
+const WORDS_SAY = 0.2;
+const NETWORK_SAY = 0.8;
 const SURE_ENOUGH = 0.35;
 
 /** Adds row `row` of a matrix whose rows are as long as `sums`, times `factor`. */
