@@ -1,0 +1,51 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import colors from "../../../constants/colors.js";
+import { radius, space } from "../../../constants/layout.js";
+import useLive from "../../../contexts/useLive.js";
+import Touchable from "../../common/Touchable.jsx";
+import SelectionMark from "../SelectionMark.jsx";
+import Thumbnail from "../Thumbnail.jsx";
+import { LONG_PRESS } from "./SweepArea.jsx";
+
+function GridCell({ id, left, top, width, height, shared }) {
+  const { selection, photoOf, labelOf, describe, Picture, Overlay, open } = shared;
+  const { isSelected, label, uri, isScreenshot } = useLive(() => {
+    const photo = photoOf?.(id);
+    return {
+      isSelected: selection?.has(id),
+      label: labelOf?.(id) ?? describe(photo),
+      uri: photo?.uri,
+      isScreenshot: photo?.isScreenshot
+    };
+  }, [id, selection, photoOf, labelOf, describe]);
+  const isSelecting = selection?.isActive;
+
+  return (
+    <Touchable
+      testID="photo"
+      role={isSelecting ? "checkbox" : "button"}
+      aria-checked={isSelecting ? isSelected : undefined}
+      aria-label={label}
+      delayLongPress={LONG_PRESS}
+      onPress={() => (isSelecting ? selection.toggle(id) : open(id))}
+      onLongPress={selection && (() => selection.add(id))}
+      style={[styles.cell, { left, top, width, height }]}
+    >
+      <View style={[styles.picture, isSelected && styles.selected]}>
+        {Picture ? <Picture key={id} id={id} /> : <Thumbnail uri={uri} fromTop={isScreenshot} />}
+        {Overlay && <Overlay id={id} />}
+      </View>
+      {isSelecting && <SelectionMark isOnPicture isSelected={isSelected} style={styles.mark} />}
+    </Touchable>
+  );
+}
+
+export default memo(GridCell);
+
+const styles = StyleSheet.create({
+  cell: { position: "absolute", backgroundColor: colors.blush },
+  picture: { flex: 1, overflow: "hidden", pointerEvents: "none" },
+  selected: { borderRadius: radius.field, transform: [{ scale: 0.84 }] },
+  mark: { position: "absolute", top: space.xs, right: space.xs }
+});

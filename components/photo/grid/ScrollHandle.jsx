@@ -1,0 +1,122 @@
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, {
+  clamp,
+  ReduceMotion,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withTiming
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import colors from "../../../constants/colors.js";
+import { radius, shadow, size, space } from "../../../constants/layout.js";
+import useFormat from "../../../contexts/useFormat.js";
+import Icon from "../../common/Icon.jsx";
+import Text from "../../common/Text.jsx";
+
+const LINGER = { duration: 2000, reduceMotion: ReduceMotion.Never };
+const OUT_OF_SIGHT = 2 * size.touch;
+
+/** Slides in while the grid scrolls. Dragging it crosses the whole list and names the month. */
+export default function ScrollHandle({ layout, offset, month, isHeld, onHold, onMove }) {
+  const format = useFormat();
+  const { maxOffset } = layout;
+  const top = layout.headingHeight + space.xs;
+  const travel = Math.max(1, layout.height - top - size.bar - space.gutter);
+  const heldAt = useSharedValue(null);
+  const grabbedAt = useSharedValue({ share: 0, y: 0 });
+  const linger = useSharedValue(0);
+
+  // As state, so that positions which arrive faster than the grid draws are skipped.
+  const [share, setShare] = useState(null);
+  const move = useEffectEvent(() => onMove(Math.round(share * maxOffset)));
+  useEffect(() => {
+    if (share !== null) move();
+  }, [share]);
+
+  useAnimatedReaction(
+    () => offset.get(),
+    (now, before) => {
+      if (before === null || now === before) return;
+      linger.set(1);
+      linger.set(withTiming(0, LINGER));
+    }
+  );
+  const isShown = useDerivedValue(() => linger.get() > 0 || heldAt.get() !== null);
+  const away = useDerivedValue(() => withTiming(isShown.get() ? 0 : OUT_OF_SIGHT));
+  const placed = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: away.get() },
+      { translateY: travel * (heldAt.get() ?? clamp(offset.get() / maxOffset, 0, 1)) }
+    ]
+  }));
+
+  const drag = useMemo(
+    () =>
+      Gesture.Pan()
+        .minDistance(1)
+        .onBegin(({ absoluteY }) => {
+          heldAt.set(clamp(offset.get() / maxOffset, 0, 1));
+          grabbedAt.set({ share: heldAt.get(), y: absoluteY });
+          scheduleOnRN(setShare, null);
+        })
+        .onStart(() => scheduleOnRN(onHold, true))
+        .onUpdate(({ absoluteY }) => {
+          const grab = grabbedAt.get();
+          heldAt.set(clamp(grab.share + (absoluteY - grab.y) / travel, 0, 1));
+          scheduleOnRN(setShare, heldAt.get());
+        })
+        .onFinalize(() => {
+          heldAt.set(null);
+          scheduleOnRN(onHold, false);
+        }),
+    [offset, maxOffset, travel, heldAt, grabbedAt, onHold]
+  );
+
+  return (
+    <Animated.View aria-hidden style={[styles.slider, { top }, placed]}>
+      {isHeld && month.key && (
+        <View testID="scroll-month" style={styles.bubble}>
+          <Text variant="hand" color="nightText" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {format.month(month.key)}
+          </Text>
+        </View>
+      )}
+      <GestureDetector gesture={drag}>
+        <View testID="scroll-handle" collapsable={false} style={styles.grip}>
+          <Icon name="unfold-more-horizontal" color="accent" />
+        </View>
+      </GestureDetector>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: {
+    position: "absolute",
+    right: 0,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xl
+  },
+  bubble: {
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    borderRadius: radius.round,
+    backgroundColor: colors.text
+  },
+  grip: {
+    width: size.touch,
+    height: size.bar,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingLeft: space.xs,
+    borderTopLeftRadius: radius.card,
+    borderBottomLeftRadius: radius.card,
+    backgroundColor: colors.card,
+    ...shadow.raised
+  }
+});
