@@ -9,7 +9,7 @@ export default function FirstRunLayout() {
       <Stack.Protected guard={stage === "welcome"}>
         <Stack.Screen name="welcome" />
       </Stack.Protected>
-      <Stack.Protected guard={stage === "signIn"}>
+      <Stack.Protected guard={stage === "signIn" || stage === "expired"}>
         <Stack.Screen name="sign-in" />
       </Stack.Protected>
       <Stack.Protected guard={stage === "access"}>

@@ -1,3 +1,1 @@
-export default function Access() {
-  return null;
-}
+export { default } from "../../components/onboarding/AccessScreen.jsx";

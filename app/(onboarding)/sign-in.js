@@ -1,3 +1,1 @@
-export default function SignIn() {
-  return null;
-}
+export { default } from "../../components/onboarding/SignInScreen.jsx";

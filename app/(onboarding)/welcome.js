@@ -1,3 +1,1 @@
-export default function Welcome() {
-  return null;
-}
+export { default } from "../../components/onboarding/WelcomeScreen.jsx";

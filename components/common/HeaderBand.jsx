@@ -17,7 +17,7 @@ export default function HeaderBand({ action, children }) {
   return (
     <View style={[styles.band, { paddingTop: top + space.xs }]}>
       <View style={styles.row}>
-        <Mascot size={48} style={styles.mascot} />
+        <Mascot size={52} style={styles.mascot} />
         <Text role="heading" variant="handTitle" maxFontSizeMultiplier={1} style={styles.wordmark}>
           {t("appName")}
         </Text>

@@ -1,22 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { space } from "../../constants/layout.js";
-import { useCollection } from "../../contexts/CollectionContext.js";
-import { useServices } from "../../contexts/GalleryContext.js";
-import useAction from "../../contexts/useAction.js";
-import useSignal from "../../contexts/useSignal.js";
 import Banner from "../common/Banner.jsx";
 import Card from "../common/Card.jsx";
 import MascotMessage from "../common/MascotMessage.jsx";
+import usePhotoAccess from "./usePhotoAccess.js";
 
 /** A body that needs the photos. With `showsLimited` it also says when only some are shared. */
 export default function PhotoAccessGate({ showsLimited, children }) {
   const { t } = useTranslation("onboarding");
-  const { links } = useServices();
-  const { library } = useCollection();
-  const access = useSignal(library.access);
-  const [openSettings] = useAction(() => links.openSettings());
-  const [pickMore] = useAction(library.pickMore);
+  const { access, openSettings, pickMore } = usePhotoAccess();
 
   if (access === "denied") {
     return (

@@ -8,7 +8,7 @@ const TOKEN = "session";
 
 /** Who is signed in. The token stays in the keychain; what is on the phone outlives a session. */
 export default function createAccount(context) {
-  const { services, store, prefs, followOwner } = context;
+  const { services, store, prefs, followOwner, report } = context;
   const { keychain, backend, crypto } = services;
   const saved = store.record("account", { session: null, ownerKeys: [] });
   const session = computed(() => saved.value.session);
@@ -19,6 +19,9 @@ export default function createAccount(context) {
   async function ownerKeyOf(contact) {
     return toHex(await crypto.sha256(new TextEncoder().encode(contact))).slice(0, 20);
   }
+
+  // An unreadable token must not keep the owner from leaving.
+  const tokenIfReadable = () => keychain.get(TOKEN).catch(() => null);
 
   async function beginSession(token) {
     const { contact, displayName, provider, createdAt } = await backend.account(token);
@@ -47,7 +50,8 @@ export default function createAccount(context) {
       alsoChange?.(draft);
     });
     await followOwner();
-    await keychain.remove(TOKEN);
+    // If this fails, `resume` removes it.
+    await keychain.remove(TOKEN).catch(report);
   }
 
   const signIn = createSignIn(context, { beginSession, beforePrompt: deletion.finish });
@@ -67,6 +71,7 @@ export default function createAccount(context) {
     ),
 
     postponeSignIn: () => void (signInIsPostponed.value = true),
+    askToSignIn: () => void (signInIsPostponed.value = false),
 
     visit(ownerKey) {
       visitedKey.value = ownerKey;
@@ -91,16 +96,18 @@ export default function createAccount(context) {
     },
 
     async signOut() {
-      const token = await keychain.get(TOKEN);
+      const { ownerKey } = session.value;
+      const token = await tokenIfReadable();
       await endSession();
       // Signing out never waits for the network. An unreached session expires on the server.
       if (token) backend.signOut(token).catch(() => {});
+      await deletion.dropToken(ownerKey);
     },
 
     /** Resolves once the phone is wiped. The server's part goes on in `deletion`. */
     async deleteAccount() {
       const { ownerKey } = session.value;
-      await deletion.keepToken(ownerKey, await keychain.get(TOKEN));
+      await deletion.keepToken(ownerKey, await tokenIfReadable());
       await endSession((draft) => {
         saved.patch(draft, { ownerKeys: saved.value.ownerKeys.filter((key) => key !== ownerKey) });
         prefs.patch(draft, { isWelcomed: false });
@@ -112,7 +119,8 @@ export default function createAccount(context) {
 
     async resume() {
       // iOS keeps keychain items through an uninstall.
-      if (!session.value && signIn.state.value.phase === "idle") await keychain.remove(TOKEN);
+      const isLeftOver = !session.value && signIn.state.value.phase === "idle";
+      if (isLeftOver) await keychain.remove(TOKEN).catch(report);
       signIn.listen();
       await deletion.finish();
     }

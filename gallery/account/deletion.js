@@ -7,8 +7,8 @@ const RETRY_DELAY = 30 * SECOND;
 const tokenKey = (ownerKey) => `deletion.${ownerKey}`;
 
 /**
- * Deleting an account, in stored steps: "wiping" the phone, "sending" the request, and "needsSignIn"
- * if the server no longer knows the token. Each step is taken up again after a restart.
+ * Deleting an account, in stored steps: "wiping" the phone, "sending" the request, and "finished",
+ * or "needsSignIn" if the server no longer knows the token. Each is taken up again after a restart.
  */
 export default function createDeletion({ services, store, network, wipe, report }) {
   const { keychain, backend, clock } = services;
@@ -25,6 +25,8 @@ export default function createDeletion({ services, store, network, wipe, report 
     if (token) await keychain.set(tokenKey(ownerKey), token, { inBackground: true });
   }
 
+  const dropToken = (ownerKey) => keychain.remove(tokenKey(ownerKey));
+
   const wipePhone = () =>
     wiping(async () => {
       for (const ownerKey of ownersAt("wiping")) {
@@ -35,37 +37,47 @@ export default function createDeletion({ services, store, network, wipe, report 
 
   async function send(ownerKey) {
     const token = await keychain.get(tokenKey(ownerKey));
-    if (!token) return steps.update({ [ownerKey]: "needsSignIn" });
+    if (!token) return "needsSignIn";
     try {
       await backend.deleteAccount(token);
+      return "finished";
     } catch (error) {
-      if (error.code === "unauthorized") return steps.update({ [ownerKey]: "needsSignIn" });
-      const retryAfter = error.details?.retryAfter ?? 0;
-      mayRetryAt = clock.uptime() + retryAfter;
-      clock.clearTimeout(retry);
-      retry = clock.setTimeout(finish, retryAfter + RETRY_DELAY);
-      return;
+      mayRetryAt = clock.uptime() + (error.details?.retryAfter ?? 0);
+      if (error.code !== "unauthorized") return "sending";
+      await dropToken(ownerKey);
+      return "needsSignIn";
     }
-    await steps.update({ [ownerKey]: undefined });
-    hasFinished.value = true;
-    await keychain.remove(tokenKey(ownerKey));
   }
 
-  const finish = () =>
-    sending(async () => {
-      await wipePhone();
-      if (clock.uptime() < mayRetryAt) return;
-      for (const ownerKey of ownersAt("sending")) await send(ownerKey);
-    }).catch(report);
+  async function takeSteps() {
+    await wipePhone();
+    for (const ownerKey of clock.uptime() < mayRetryAt ? [] : ownersAt("sending")) {
+      const next = await send(ownerKey);
+      if (next !== "sending") await steps.update({ [ownerKey]: next });
+    }
+    for (const ownerKey of ownersAt("finished")) {
+      hasFinished.value = true;
+      await dropToken(ownerKey);
+      await steps.update({ [ownerKey]: undefined });
+    }
+  }
+
+  async function finish() {
+    await sending(takeSteps).catch(report);
+    clock.clearTimeout(retry);
+    const isUnderWay = Object.values(steps.value).some((step) => step && step !== "needsSignIn");
+    if (isUnderWay) retry = clock.setTimeout(finish, RETRY_DELAY);
+  }
 
   network.subscribe(({ online }) => online && void finish());
 
   return {
-    /** A step's name, "finished" once the server has it, or null. */
+    /** A step's name, or null. */
     status: computed(
       () => Object.values(steps.value).find(Boolean) ?? (hasFinished.value ? "finished" : null)
     ),
     keepToken,
+    dropToken,
     wipePhone,
     finish,
 
@@ -74,7 +86,11 @@ export default function createDeletion({ services, store, network, wipe, report 
     /** Spends a new sign-in on that owner's unfinished deletion. False if there is none. */
     async finishWith(ownerKey, token) {
       hasFinished.value = false;
-      if (!steps.value[ownerKey]) return false;
+      if (!steps.value[ownerKey]) {
+        // Left by a deletion that was cut off before it began, or by an uninstall.
+        await dropToken(ownerKey);
+        return false;
+      }
       await keepToken(ownerKey, token);
       if (steps.value[ownerKey] === "needsSignIn") await steps.update({ [ownerKey]: "sending" });
       await finish();

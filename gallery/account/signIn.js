@@ -4,6 +4,7 @@ import { MINUTE } from "../../constants/time.js";
 
 const ATTEMPT = "signInAttempt";
 const ATTEMPT_LIFE = 30 * MINUTE;
+const SPENT_GRANT = ["refused", "unauthorized"];
 
 /**
  * Signing in through the server's page. The attempt is stored and reused, because the owner leaves
@@ -13,6 +14,7 @@ export default function createSignIn({ services, language }, { beginSession, bef
   const { keychain, backend, clock, signIn: browser } = services;
   const state = signal({ phase: "idle" });
   const inTurn = pLimit(1);
+  let grant = null;
   let stopListening;
 
   const storedAttempt = async () => JSON.parse(await keychain.get(ATTEMPT));
@@ -28,18 +30,32 @@ export default function createSignIn({ services, language }, { beginSession, bef
     return attempt;
   }
 
+  // A grant outlasts a dropped connection, so that trying again costs no second code.
+  async function redeem() {
+    state.value = { phase: "finishing" };
+    try {
+      grant.token ??= await browser.exchange(grant.attempt, grant.code);
+      await beginSession(grant.token);
+    } catch (error) {
+      if (SPENT_GRANT.includes(error.code)) grant = null;
+      throw error;
+    }
+    grant = null;
+    state.value = { phase: "idle" };
+  }
+
   // The same redirect can arrive from the browser and as a link. The first one spends the attempt.
   const accept = (redirect) =>
     inTurn(async () => {
       const attempt = await storedAttempt();
       if (!attempt || attempt.state !== redirect.state) return;
-      state.value = { phase: "finishing" };
+      grant = { attempt, code: redirect.code };
       await keychain.remove(ATTEMPT);
-      await beginSession(await browser.exchange(attempt, redirect.code));
-      state.value = { phase: "idle" };
+      await redeem();
     }).catch(fail);
 
   async function prompt() {
+    if (grant) return inTurn(() => grant && redeem());
     await backend.health();
     await beforePrompt();
     const redirect = await browser.prompt(await currentAttempt());

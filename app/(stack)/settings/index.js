@@ -1,3 +1,1 @@
-export default function Settings() {
-  return null;
-}
+export { default } from "../../../components/settings/SettingsScreen.jsx";

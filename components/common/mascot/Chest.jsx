@@ -19,7 +19,7 @@ export default function Chest({ mood = "plain", part, transform }) {
           <Face mood={mood} />
         </>
       )}
-      {part !== "body" && <Lid transform={isAjar ? `rotate(-19 ${HINGE.join(" ")})` : undefined} />}
+      {part !== "body" && <Lid transform={isAjar ? `rotate(-17 ${HINGE.join(" ")})` : undefined} />}
       {!part && mood === "sleepy" && <Dreams />}
       {!part && mood === "searching" && <Magnifier />}
       {!part && mood === "locked" && <Padlock />}
