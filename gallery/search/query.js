@@ -11,10 +11,10 @@ const PASTE_WORDS = 7;
 const MAX_TYPED_GROUPS = 6;
 const UZBEK_PHONE = /^998(\d{9})$/;
 
-function wordReadings({ spellings, parts }, termFor) {
+function wordReadings({ start, spellings, parts }, text, termFor) {
   const readings = spellings.map((spelling) => [termFor(spelling)]);
-  // Apart, the a and the 52 of A52 are in every other text.
-  const isShortCode = /^\D\d{1,2}$|^\d\D$/.test(spellings[0]);
+  // Apart, the a and the 52 of A52 are in every other text. The 5l of 1.5l is no code.
+  const isShortCode = /^\D\d{1,2}$|^\d\D$/.test(spellings[0]) && !/[.,]/.test(text.charAt(start - 1));
   if (!parts.length || isShortCode) return readings;
   const partTerm = (part) => (isNumber(part) ? numberTerm([part], FROM_START) : termFor(part));
   return [...readings, [...new Set(parts)].slice(0, MAX_NEEDS).map(partTerm)];
@@ -56,7 +56,7 @@ function needsOf(text, termFor) {
   };
   // Readers seldom see emoji, so beside a word or a number they ask for nothing.
   for (const word of words.length || numbers.length ? words : signs) {
-    add(word.spellings[0], () => wordReadings(word, termFor));
+    add(word.spellings[0], () => wordReadings(word, text, termFor));
   }
   for (const { groups } of numbers.filter((number) => !isInCode(number))) {
     add(groups.join(" "), () => numberReadings(groups, words.length >= PASTE_WORDS));

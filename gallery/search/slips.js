@@ -8,6 +8,9 @@ const TYPED_DIGRAPHS = [...DIGRAPHS, ...OTHER_DIGRAPHS.filter(([latin]) => /^.h$
 
 export const isTrusted = ({ effect }) => effect === KEEP || effect === RESPELL;
 
+const swappedAtJoint = (head, tail) =>
+  head.slice(0, -1) + tail.charAt(0) + head.slice(-1) + tail.slice(1);
+
 /**
  * Adds one slip to a word's pattern: a letter changed, added, dropped, or swapped with the next.
  * `places` has a node for each place in the word. A slip in the last letter leads to `changedEnd`
@@ -34,7 +37,12 @@ export function addSlips({ word, script, steps, places, changedEnd, droppedEnd }
     link(places[from], "", anySoundTo[from], SLIP);
     dropOrChange(from, from + 1);
     for (const { to, letters, effect } of stepsFrom[from]) {
-      for (const next of stepsFrom[to]) slip(from, next.letters + letters, next.to);
+      for (const next of stepsFrom[to]) {
+        slip(from, next.letters + letters, next.to);
+        if (letters.length > 1 || next.letters.length > 1) {
+          slip(from, swappedAtJoint(letters, next.letters), next.to);
+        }
+      }
       if (!crosses || effect !== KEEP) continue;
       if (to - from > 1) dropOrChange(from, to);
       if (letters.length === 2) {
