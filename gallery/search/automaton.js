@@ -4,8 +4,11 @@ import { betterOf, EXACT, GRADE_COUNT, KEEP, NO_MATCH } from "./grades.js";
 export const ANY = "*";
 
 const ANY_CODE = ANY.charCodeAt(0);
-// Both alphabets, the digits, and one word's worth of any other letters.
-const MAX_COLUMNS = 128;
+const ALPHABET = `${ANY}0123456789abcdefghijklmnopqrstuvwxyzöğşçабвгдеёжзийклмнопрстуфхцчшщъыьэюяўқғҳ`;
+
+/** Where in a state's table each letter is. Letters of other scripts share 0, which stays empty. */
+export const COLUMNS = new Uint8Array(0x10000);
+for (let at = 0; at < ALPHABET.length; at++) COLUMNS[ALPHABET.charCodeAt(at)] = at + 1;
 
 let nodeCount = 0;
 
@@ -37,73 +40,87 @@ export function wordsNode(words) {
   return nodes.get("");
 }
 
-function reach(found, place, grade) {
+const newState = () => ({
+  keys: [],
+  members: [],
+  grade: NO_MATCH,
+  next: null,
+  otherwise: false
+});
+
+function reach(state, place, grade) {
   const key = place.id * GRADE_COUNT + grade;
-  if (grade === NO_MATCH || found.keys.includes(key)) return;
-  found.keys.push(key);
-  if (place.isEnd) found.grade = betterOf(found.grade, grade);
+  if (state.keys.includes(key)) return;
+  state.keys.push(key);
+  if (place.isEnd) state.grade = betterOf(state.grade, grade);
   const { edges, skips } = place;
-  if (edges.length) found.members.push({ edges, grade });
-  for (let index = 0; index < skips.length; index++) {
-    reach(found, skips[index].to, skips[index].effect[grade]);
+  if (edges.length) state.members.push({ edges, grade });
+  for (let index = skips.length - 1; index >= 0; index--) {
+    const { to, effect } = skips[index];
+    if (effect[grade]) reach(state, to, effect[grade]);
   }
 }
 
-const nothingFound = () => ({ keys: [], members: [], grade: NO_MATCH, next: null });
+/** Where a letter leads from a state, or with no `code`, where all letters do. */
+function advance({ members }, code) {
+  let state = false;
+  for (let member = members.length - 1; member >= 0; member--) {
+    const { edges, grade } = members[member];
+    for (let index = edges.length - 1; index >= 0; index--) {
+      const wanted = edges[index].code;
+      if (wanted !== code && wanted !== ANY_CODE && code) continue;
+      const { to, effect } = edges[index];
+      if (effect[grade]) reach((state ||= newState()), to, effect[grade]);
+    }
+  }
+  return state;
+}
 
 /**
  * Turns a pattern into a machine that takes one table look-up per letter, however many spellings
  * the pattern holds. States are made as words need them. The state after a letter is
- * `state.next[columns[code]] ?? follow(state, code)`, and false when no match is left.
- * `state.grade` is the grade of a word that ends there.
+ * `state.next[COLUMNS[code]] ?? follow(state, code)`, and false when no match is left.
+ * `state.otherwise` follows any letter that the pattern does not name there, and `state.grade` is
+ * the grade of a word that ends there.
  */
 export function compile(pattern) {
   const states = new Map();
-  // Column 0 is for every letter that no state made so far names.
-  const columns = new Uint8Array(0x10000);
-  let columnCount = 1;
 
-  function stateOf(found) {
-    if (!found.keys.length) return false;
-    const name = found.keys.join();
-    if (states.has(name)) return states.get(name);
-    states.set(name, found);
-    const next = new Array(MAX_COLUMNS).fill(advance(found, ANY_CODE));
-    for (let member = 0; member < found.members.length; member++) {
-      const { edges } = found.members[member];
-      for (let index = 0; index < edges.length; index++) {
-        const { code } = edges[index];
-        if (code !== ANY_CODE) next[(columns[code] ||= columnCount++)] = null;
-      }
+  function known(state) {
+    if (!state) return false;
+    const name = state.keys.length > 1 ? state.keys.join() : state.keys[0];
+    const earlier = states.get(name);
+    if (earlier) return earlier;
+    states.set(name, state);
+    state.otherwise = known(advance(state, ANY_CODE));
+    const next = new Array(ALPHABET.length + 1).fill(state.otherwise);
+    next[0] = null;
+    for (let member = state.members.length - 1; member >= 0; member--) {
+      const { edges } = state.members[member];
+      for (let index = edges.length - 1; index >= 0; index--)
+        next[COLUMNS[edges[index].code]] = null;
     }
-    found.next = next;
-    return found;
+    state.next = next;
+    return state;
   }
 
-  function advance({ members }, code) {
-    const found = nothingFound();
-    for (let member = 0; member < members.length; member++) {
-      const { edges, grade } = members[member];
-      for (let index = 0; index < edges.length; index++) {
-        const edge = edges[index];
-        if (edge.code === code || edge.code === ANY_CODE) reach(found, edge.to, edge.effect[grade]);
-      }
-    }
-    return stateOf(found);
+  function follow(state, code) {
+    const reached = known(advance(state, code));
+    if (COLUMNS[code]) state.next[COLUMNS[code]] = reached;
+    return reached;
   }
 
-  const start = nothingFound();
+  const start = newState();
   reach(start, pattern, EXACT);
-  stateOf(start);
-  const firstCodes = start.members.flatMap(({ edges }) => edges.map(({ code }) => code));
+  return { start: known(start), follow };
+}
 
-  return {
-    start,
-    columns,
-    follow: (state, code) => (state.next[columns[code]] = advance(state, code)),
-    /** What a matching word can start with. Just "" when that is any letter. */
-    openings: start.next[0]
-      ? [""]
-      : [...new Set(firstCodes)].map((code) => String.fromCharCode(code))
-  };
+/** Whether every word that gets this far has the state's grade, whatever letters remain. */
+export const isSettled = (state) => state && state.otherwise === state;
+
+/** The length of the shortest word that a machine matches. */
+export function shortestMatch({ start }) {
+  let length = 0;
+  for (let state = start; state && !state.grade; state = advance(state)) length++;
+  return length;
 }

@@ -25,7 +25,8 @@ const ENDS_IN_VOWEL = /[aeiouöаеёиоуыэюяў]$/;
 const SHORT_UZBEK_NOUN =
   /^([iou]sh|[io]ş|[iu]ch|u[yn]|[oö][tqy]|öz|[iu]z|ip|er|o[ntp]a|[au]ka|[ио]ш|[иу]ч|у[йнзт]|[оў][тқй]|ўз|ип|о[нтп]а|[ау]ка)$/;
 // Or mini, taxi and panda would find these.
-const ENGLISH_WORD = /^(min|tax|pan|man|ant|the|for|you|car|can|eve|war|pop|мин|такс)$/;
+const ENGLISH_WORD =
+  /^(min|tax|pan|man|ant|the|for|you|car|can|eve|war|pop|set|put|мин|такс|сет|пут)$/;
 
 const ofAtLeast = (least) => (stem, size) => size >= least;
 const afterVowel = (least) => (stem, size) => size >= least && ENDS_IN_VOWEL.test(stem);

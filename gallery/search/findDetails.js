@@ -11,8 +11,11 @@ const CARD = /[2-689]\d{3}(?:[ \n-]{0,2}\d{4}){3}(?:\d{2,3})?|3[47]\d\d[ -]?\d{6
 const LONE_CARD = new RegExp(`(?<![\\d+])(?=(${CARD.source})(?!\\d))`, "g");
 const ACCOUNT = /(?<!\d ?)\d{4}(?: \d{4}){4}(?! ?\d)/g;
 
-const AMOUNT = /^\d{1,3}([ .,]\d{3})+$|^\d+[.,]\d\d$|^\d{1,3}( \d{3})+[.,]\d\d$/;
-const DATE = /\d\d?[./]\d\d[./]\d{4}|\d{4}-\d\d-\d\d/;
+// Without a plus, only the usual grouping tells a phone from an amount, a date or opening hours.
+const UZBEK_PHONE =
+  /(?<![\p{L}\d+#№])(\+?998 ?-?)?(\(\d\d\)|\d\d)[ -]?\d{3}[ -]?\d\d[ -]?\d\d(?![.,]?\d)/gu;
+const FOREIGN_PHONE = /\+\d[\d ().-]{6,24}/g;
+const DATE_OR_TIME = /(?<!\d)(\d\d?[./]\d\d[./]\d{4}|\d\d?:\d\d(:\d\d)?)(?!\d)/g;
 // A full stop with no space after it: "Done.It works".
 const RUN_ON_SENTENCE = /^[^/]*\.[A-Z][a-z]+$/;
 
@@ -43,8 +46,10 @@ function addresses(text) {
 
 const blank = (found) => "\n".repeat(found.length);
 
+const withoutDates = (text) => text.replace(DATE_OR_TIME, blank);
+
 const cards = (text) =>
-  [...text.replace(ACCOUNT, blank).matchAll(LONE_CARD)]
+  [...withoutDates(text).replace(ACCOUNT, blank).matchAll(LONE_CARD)]
     .map(({ 1: written, index }) => ({
       start: index,
       kind: "card",
@@ -52,19 +57,22 @@ const cards = (text) =>
       value: written.replace(/\D/g, ""),
       url: null
     }))
-    .filter(({ value }) => passesLuhn(value));
+    .filter(({ value }) => passesLuhn(value))
+    // Where two overlap, the one on a single line is the card.
+    .sort((a, b) => a.text.includes("\n") - b.text.includes("\n") || a.start - b.start);
 
-// The library would read what follows a comma or a semicolon as an extension.
-const phones = (text) =>
-  findPhoneNumbersInText(text.replace(/[,;](?= )/g, "\n"), HOME_COUNTRY)
-    .map(({ startsAt, endsAt, number: { number } }) => ({
-      start: startsAt,
-      kind: "phone",
-      text: text.slice(startsAt, endsAt),
-      value: number,
-      url: `tel:${number}`
-    }))
-    .filter((phone) => !AMOUNT.test(phone.text) && !DATE.test(phone.text));
+const phonesLike = (pattern) => (text) =>
+  [...withoutDates(text).matchAll(pattern)].flatMap(({ 0: candidate, index }) =>
+    findPhoneNumbersInText(candidate, HOME_COUNTRY)
+      .filter(({ startsAt }) => startsAt === 0)
+      .map(({ endsAt, number: { number } }) => ({
+        start: index,
+        kind: "phone",
+        text: candidate.slice(0, endsAt),
+        value: number,
+        url: `tel:${number}`
+      }))
+  );
 
 /**
  * The cards, phones, links and mail addresses of a text, each once and in order. `text` is as
@@ -73,7 +81,7 @@ const phones = (text) =>
 export default function findDetails(text) {
   let rest = tidy(text).replace(/[^\S\n]/g, " ");
   const found = [];
-  for (const find of [addresses, cards, phones]) {
+  for (const find of [addresses, cards, phonesLike(FOREIGN_PHONE), phonesLike(UZBEK_PHONE)]) {
     for (const detail of find(rest)) {
       const { start, text: written } = detail;
       if (!rest.startsWith(written, start)) continue;

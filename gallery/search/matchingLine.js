@@ -2,7 +2,8 @@ import { betterOf, GRADE_COUNT, NO_MATCH, worstShownWith } from "./grades.js";
 import { tidy } from "./letters.js";
 import { numberList, numbersOf } from "./numbers.js";
 import parseQuery from "./query.js";
-import { wordList, wordsOf } from "./words.js";
+import { wordList } from "./wordList.js";
+import { wordsOf } from "./words.js";
 
 const MAX_LENGTH = 90;
 // Little enough that the match is on the first line of a narrow card.

@@ -1,25 +1,10 @@
-/**
- * Keeps slots in order of date. Changes are only noted as they come, and merged in when the
- * order is next needed.
- */
-export default function createNewestFirst({ compare, isLive }) {
+// Up to this many slots are sorted outright, and more are picked out of the kept order.
+const FEW = 400;
+
+/** Keeps slots in order of date. Added ones are only noted, and merged in when it is needed. */
+export default function createNewestFirst(compare) {
   let sorted = [];
   const added = [];
-  let hasRemovals = false;
-
-  function merge(count) {
-    const fresh = added.splice(-count).sort(compare);
-    const pieces = [];
-    let from = 0;
-    for (const slot of fresh) {
-      const to = placeOf(slot, from);
-      if (to > from) pieces.push(sorted.slice(from, to));
-      pieces.push(slot);
-      from = to;
-    }
-    pieces.push(sorted.slice(from));
-    sorted = pieces.flat();
-  }
 
   function placeOf(slot, from) {
     let low = from;
@@ -32,22 +17,27 @@ export default function createNewestFirst({ compare, isLive }) {
     return low;
   }
 
-  return {
-    add: (slot) => added.push(slot),
-    noteRemoval() {
-      hasRemovals = true;
-    },
-    /** Sorts in up to `count` of the added slots, and says whether there were any. */
-    settle(count) {
-      const hadWork = added.length > 0;
-      if (hadWork) merge(count);
-      return hadWork;
-    },
-    slots() {
-      if (added.length) merge(added.length);
-      if (hasRemovals) sorted = sorted.filter(isLive);
-      hasRemovals = false;
-      return sorted;
+  /** Sorts in a few of the added slots, and says whether there were any. */
+  function settleSome() {
+    if (!added.length) return false;
+    const pieces = [];
+    let from = 0;
+    for (const slot of added.splice(-FEW).sort(compare)) {
+      const to = placeOf(slot, from);
+      pieces.push(sorted.slice(from, to), [slot]);
+      from = to;
     }
-  };
+    sorted = [].concat(...pieces, sorted.slice(from));
+    return true;
+  }
+
+  function inOrder(slots) {
+    if (slots.length <= Math.max(FEW, added.length)) return slots.sort(compare);
+    while (added.length) settleSome();
+    const isWanted = new Uint8Array(sorted.length);
+    for (let index = slots.length - 1; index >= 0; index--) isWanted[slots[index]] = 1;
+    return sorted.filter((slot) => isWanted[slot]);
+  }
+
+  return { add: (slot) => added.push(slot), settleSome, inOrder };
 }

@@ -34,10 +34,24 @@ export function numberList(numbers) {
   return all.size ? `|${[...all].join("|")}|` : "";
 }
 
+const KEY_LENGTH = 3;
+
+/** Every three digits in a row. A text can hold a number only if it has all of the number's. */
+export function digitKeys(numbers) {
+  const keys = new Set();
+  for (const digits of numbers.split(/[|.]/)) {
+    for (let at = KEY_LENGTH; at <= digits.length; at++)
+      keys.add(digits.slice(at - KEY_LENGTH, at));
+  }
+  return [...keys];
+}
+
 // What must stand before and after a query's digits in a number list.
 export const ANYWHERE = ["", ""];
 export const FROM_START = ["|", ""];
 export const WHOLE = ["|", "|"];
+
+const zerosIn = (key) => key.split("0").length;
 
 /** A number of a query. `gradeIn` takes a number list. */
 export function numberTerm(groups, [before, after]) {
@@ -46,7 +60,10 @@ export function numberTerm(groups, [before, after]) {
   const wholes = spellings.map((spelling) => `|${spelling}|`);
   return {
     digits: spellings[0].replace(/\./g, ""),
-    spellings,
+    // Prices and years make zeros common.
+    key: digitKeys(spellings[0])
+      .reverse()
+      .sort((a, b) => zerosIn(a) - zerosIn(b))[0],
     gradeIn(list) {
       let grade = NO_MATCH;
       for (let index = 0; index < wanted.length; index++) {

@@ -14,7 +14,8 @@ const UZBEK_PHONE = /^998(\d{9})$/;
 function wordReadings({ start, spellings, parts }, text, termFor) {
   const readings = spellings.map((spelling) => [termFor(spelling)]);
   // Apart, the a and the 52 of A52 are in every other text. The 5l of 1.5l is no code.
-  const isShortCode = /^\D\d{1,2}$|^\d\D$/.test(spellings[0]) && !/[.,]/.test(text.charAt(start - 1));
+  const isShortCode =
+    /^\D\d{1,2}$|^\d\D$/.test(spellings[0]) && !/[.,]/.test(text.charAt(start - 1));
   if (!parts.length || isShortCode) return readings;
   const partTerm = (part) => (isNumber(part) ? numberTerm([part], FROM_START) : termFor(part));
   return [...readings, [...new Set(parts)].slice(0, MAX_NEEDS).map(partTerm)];

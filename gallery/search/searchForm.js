@@ -1,11 +1,12 @@
 import { tidy } from "./letters.js";
 import { numberList, numbersOf } from "./numbers.js";
-import { wordList, wordsOf } from "./words.js";
+import { wordList } from "./wordList.js";
+import { wordsOf } from "./words.js";
 
 /** Raise this when the form of any text changes, so that stored forms are made again. */
 export const SEARCH_FORM_VERSION = 1;
 
-/** What is stored beside a text for search: "Osh 25 000 soʻm" gives "|25000|25|000| osh söm". */
+/** What is stored beside a text for search: "Osh 25 000 soʻm" gives "|25000|25|000| osh söm!". */
 export default function searchForm(text) {
   const tidyText = tidy(text);
   const { words, signs } = wordsOf(tidyText);

@@ -1,10 +1,15 @@
 import { ANY, link, node } from "./automaton.js";
-import { KEEP, RESPELL, SLIP } from "./grades.js";
-import { CYRILLIC, LATIN, scriptOf } from "./letters.js";
+import { KEEP, LIKELY_SLIP, RESPELL, SLIP } from "./grades.js";
+import { CYRILLIC, LATIN, pairs, scriptOf } from "./letters.js";
 import { DIGRAPHS, OTHER_DIGRAPHS } from "./spellings.js";
 
 const LATIN_SOUNDS = [ANY, ...new Set(DIGRAPHS.map(([latin]) => latin))];
 const TYPED_DIGRAPHS = [...DIGRAPHS, ...OTHER_DIGRAPHS.filter(([latin]) => /^.h$/.test(latin))];
+
+// What readers confuse, and the o and a of words that Uzbek and Russian share: somsa, самса.
+const LIKELY_SLIPS = pairs(
+  "l:i i:l e:c c:e o:a a:o u:v t:f и:н,п н:и,п п:л,н л:п,д е:с с:е о:а а:о"
+);
 
 export const isTrusted = ({ effect }) => effect === KEEP || effect === RESPELL;
 
@@ -70,6 +75,16 @@ function addBrokenDigraphs(word, from, middleSteps, slip) {
       if (to !== from + 2) continue;
       slip(from, letter + letters, from + 3);
       slip(from, letters + letter, from + 3);
+    }
+  }
+}
+
+/** Adds only the likeliest slips, which are worth showing even beside the word itself. */
+export function addLikelySlips(steps, places) {
+  for (const { from, to, letters, effect } of steps) {
+    if (effect !== KEEP) continue;
+    for (const { 0: meant, 1: read } of LIKELY_SLIPS) {
+      if (meant === letters) link(places[from], read, places[to], LIKELY_SLIP);
     }
   }
 }

@@ -1,4 +1,14 @@
-import { DOUBT, effect, EXACT, KEEP, RESPELL, RESPELT, SLIP, SLIPPED, UNMARK } from "./grades.js";
+import {
+  DOUBT,
+  effect,
+  EXACT,
+  KEEP,
+  LIKELY_SLIP,
+  RESPELL,
+  RESPELT,
+  SLIPPED,
+  UNMARK
+} from "./grades.js";
 import { combinations, CYRILLIC, LATIN, pairs, scriptOf } from "./letters.js";
 
 /** From this many sounds a word is unlikely to turn into another by one change. */
@@ -13,7 +23,7 @@ const usual = () => RESPELL;
 const unmarked = (size) => (size >= LONGER_WORD ? RESPELL : UNMARK);
 const rare = (size) => (size >= LONGER_WORD ? RESPELL : size > 1 && DOUBT);
 const doubtful = (size) => size >= 4 && DOUBT;
-const misread = (size) => size >= LONGER_WORD && SLIP;
+const misread = (size) => size >= LONGER_WORD && LIKELY_SLIP;
 const ONLY_IN_RUSSIAN = effect({ exact: EXACT, clean: RESPELT, slipped: SLIPPED });
 const unwritten = () => ONLY_IN_RUSSIAN;
 
@@ -31,7 +41,7 @@ const LATIN_AS_CYRILLIC = [
   [usual, "yo:е jo:е je:е", /^_.../],
   [usual, "y:ий,ый i:ий,ый", /.._$/],
   [usual, "o:ё", /(j|[zsc]h)_/],
-  [unwritten, ":ь", /[^aeiouyö\d]_/],
+  [unwritten, ":ь", /[^aeiouyö\d]_([^au]|$)/],
   [unwritten, ":ъ", /\D_/],
   [unmarked, "q:к ö:у ğ:г"],
   [rare, "w:в,ш,щ j:дж je:е ia:я iu:ю sch:ш zz:цц"],

@@ -10,11 +10,11 @@ import {
   NO_MATCH,
   RESPELT,
   SLIPPED,
-  UNFINISHED
+  UNLIKELY
 } from "./grades.js";
 import { CYRILLIC, LATIN, scriptOf } from "./letters.js";
 import { drawnIn } from "./lookAlikes.js";
-import { addSlips, isTrusted } from "./slips.js";
+import { addLikelySlips, addSlips, isTrusted } from "./slips.js";
 import { DIGRAPHS, LONGER_WORD, OTHER_DIGRAPHS, soundCount, spellingSteps } from "./spellings.js";
 
 const END = node(true);
@@ -26,36 +26,40 @@ link(MORE_LETTERS, ANY, ANY_REST);
 const MORE_BUT_H = node();
 for (const letter of "abcdefgijklmnopqrstuvwxyzöğşç0123456789") link(MORE_BUT_H, letter, ANY_REST);
 
-const AS_WHOLE_WORD = effect({
-  exact: EXACT,
-  clean: RESPELT,
-  unmarked: RESPELT,
-  doubtful: DOUBTFUL,
-  slipped: SLIPPED
-});
 const HALF_TYPED = [
-  [DIGRAPHS, effect({ clean: BEGUN, unmarked: UNFINISHED })],
-  [OTHER_DIGRAPHS, effect({ clean: UNFINISHED })]
+  [DIGRAPHS, effect({ clean: BEGUN, unmarked: UNLIKELY })],
+  [OTHER_DIGRAPHS, effect({ clean: UNLIKELY })]
 ];
 
-/** The less of a word there is to go by, the less a loose match of it is worth. */
-function bySize(size, { guessedFrom, sureFrom }, grade) {
-  if (size >= sureFrom) return grade;
+/** The less of a word there is to go by, the less a slip in it is worth. */
+function slipInPart(size, { guessedFrom, sureFrom }) {
+  if (size >= sureFrom) return SLIPPED;
   return size >= guessedFrom ? GUESSED : NO_MATCH;
 }
+
+const asWholeWord = (slipped) =>
+  effect({
+    exact: EXACT,
+    clean: RESPELT,
+    unmarked: RESPELT,
+    doubtful: DOUBTFUL,
+    slipped,
+    misread: SLIPPED
+  });
 
 const asStartOfWord = (size) =>
   effect({
     clean: BEGUN,
-    unmarked: UNFINISHED,
-    doubtful: bySize(size, { guessedFrom: 5, sureFrom: 6 }, DOUBTFUL),
-    slipped: bySize(size, { guessedFrom: 6, sureFrom: 8 }, SLIPPED)
+    unmarked: UNLIKELY,
+    doubtful: size >= LONGER_WORD ? DOUBTFUL : NO_MATCH,
+    slipped: slipInPart(size, { guessedFrom: 6, sureFrom: 8 })
   });
 
-const withEndingAdded = ({ set }) =>
+const withEndingAdded = ({ set }, slipped) =>
   effect({
     clean: BEGUN,
-    slipped: SLIPPED,
+    slipped,
+    misread: SLIPPED,
     ...(!set.isRussian && { unmarked: BEGUN, doubtful: DOUBTFUL })
   });
 
@@ -64,7 +68,7 @@ const withEndingSwapped = ({ size, set }) =>
     clean: BEGUN,
     unmarked: set.isRussian ? NO_MATCH : BEGUN,
     doubtful: size >= (set.isRussian ? 4 : 3) ? DOUBTFUL : NO_MATCH,
-    slipped: bySize(size, { guessedFrom: 5, sureFrom: 6 }, SLIPPED)
+    slipped: slipInPart(size, { guessedFrom: 5, sureFrom: 6 })
   });
 
 const placesIn = (word) => Array.from({ length: word.length + 1 }, () => node());
@@ -75,23 +79,26 @@ function bySound({ word, size, stems }, script, steps) {
   const places = placesIn(word);
   for (const step of steps) link(places[step.from], step.letters, places[step.to], step.effect);
 
+  // One slip turns many a word of five letters into another: price and rice, shahar and сахар.
+  const slipped = (script === typedIn ? word.length : size) > LONGER_WORD ? SLIPPED : UNLIKELY;
   const last = places[word.length];
   const finished = node();
   link(last, "", finished);
-  link(finished, "", END, AS_WHOLE_WORD);
-  const more = script === LATIN && /[сц]$/.test(word) ? MORE_BUT_H : MORE_LETTERS;
+  link(finished, "", END, asWholeWord(slipped));
+  const more = script === LATIN && /.[сц]$/.test(word) ? MORE_BUT_H : MORE_LETTERS;
   link(last, "", more, asStartOfWord(size));
 
   for (const stem of stems) {
     // In Latin letters a short stem under a Russian ending is mostly English: pasta, past, paste.
     if (stem.set.isRussian && script === LATIN && stem.size < LONGER_WORD) continue;
     const endings = stem.set.nodeIn(script);
-    if (stem.length === word.length) link(finished, "", endings, withEndingAdded(stem));
+    if (stem.length === word.length) link(finished, "", endings, withEndingAdded(stem, slipped));
     else link(places[stem.length], "", endings, withEndingSwapped(stem));
   }
   if (typedIn === LATIN && script === CYRILLIC) addHalfTypedSounds(word, places);
   if (size >= LONGER_WORD) {
     addSlips({ word, script, steps, places, changedEnd: finished, droppedEnd: END });
+    if (slipped !== SLIPPED) addLikelySlips(steps, places);
   }
   return places[0];
 }

@@ -96,15 +96,3 @@ export function wordsOf(tidyText) {
 }
 
 export const isNumber = (part) => kindOf(part.charCodeAt(0)) === DIGIT;
-
-/** Words as they are stored and matched: every way to read each, once, after a space. */
-export function wordList(words) {
-  const all = new Set([""]);
-  for (const { spellings, repairs, parts } of words) {
-    all.add(spellings[0]);
-    if (spellings.length === 1 && parts === NONE) continue;
-    for (const word of [...spellings, ...repairs]) all.add(word);
-    for (const part of parts) if (!isNumber(part)) all.add(part);
-  }
-  return [...all].join(" ");
-}
