@@ -1,18 +1,15 @@
 import { useCallback } from "react";
 import i18n from "../locales/i18n.js";
-import describeError from "../utils/describeError.js";
+import describeError, { isCalledOff } from "../utils/describeError.js";
 import SandiqError from "../utils/SandiqError.js";
 import { useToast } from "./ToastContext.js";
-
-// Work that the app itself called off.
-const UNREMARKABLE = ["closed", "interrupted"];
 
 export default function useShowError() {
   const toast = useToast();
   return useCallback(
     (error) => {
       if (!(error instanceof SandiqError)) console.error(error);
-      if (!UNREMARKABLE.includes(error?.code)) toast(describeError(error, i18n.t));
+      if (!isCalledOff(error)) toast(describeError(error, i18n.t));
     },
     [toast]
   );

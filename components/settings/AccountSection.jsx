@@ -12,7 +12,7 @@ export default function AccountSection() {
   const format = useFormat();
   const confirm = useConfirm();
   const { account } = useGallery();
-  const { contact, displayName, createdAt, isExpired } = useSignal(account.session);
+  const { provider, displayName, createdAt, isExpired } = useSignal(account.session);
 
   const [signOut] = useAction(async () => {
     const isSure = await confirm({
@@ -26,7 +26,7 @@ export default function AccountSection() {
   return (
     <Section title={t("account.title")}>
       <Row
-        icon={contact.includes("@") ? "email-outline" : "cellphone"}
+        icon={provider === "mail" ? "email-outline" : "cellphone"}
         label={displayName}
         detail={t("account.since", { date: format.date(createdAt) })}
       />

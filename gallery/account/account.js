@@ -113,8 +113,7 @@ export default function createAccount(context) {
         prefs.patch(draft, { isWelcomed: false });
         deletion.begin(draft, ownerKey);
       });
-      await deletion.wipePhone();
-      deletion.finish();
+      await deletion.wipePhone().finally(() => void deletion.finish());
     },
 
     async resume() {
