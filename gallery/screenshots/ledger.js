@@ -51,13 +51,19 @@ export default function createLedger({ store, library }) {
       }
     });
 
+  const byCategory = group((state, chosen) => chosen ?? state?.category ?? PENDING);
+  const byPass = group((state) => (state?.pass === "thorough" ? null : (state?.pass ?? "unread")));
+
   return {
     states,
     texts,
     revisionOf,
-    byCategory: group((state, chosen) => chosen ?? state?.category ?? PENDING),
-    byPass: group((state) => (state?.pass === "thorough" ? null : (state?.pass ?? "unread"))),
+    byCategory,
+    byPass,
     bySort: group((state, chosen) => !chosen && state?.sort),
+
+    countAwaitingCategory: () =>
+      byCategory.timeline(PENDING).length - byPass.timeline("unreadable").length,
 
     /** `listener(draft, id, text)` joins the change that writes or erases a text. */
     onText: (listener) => void textListeners.push(listener),

@@ -1,4 +1,4 @@
-import { computed, effect } from "@preact/signals-core";
+import { computed, effect, signal } from "@preact/signals-core";
 import createQuickPass from "./quickPass.js";
 import createThoroughPass from "./thoroughPass.js";
 
@@ -15,7 +15,7 @@ export default function createReading(context, ledger) {
   const isBusy = computed(() => quick.isBusy.value || thorough.isBusy.value);
   const keepsAwake = computed(() => thorough.isReadingAll.value && isBusy.value);
   const startPasses = () => passes.forEach((pass) => pass.start());
-  let hasResumed = false;
+  const hasBegun = signal(false);
 
   const watchers = [
     effect(() => {
@@ -27,24 +27,32 @@ export default function createReading(context, ledger) {
       if (count === 0) thorough.isReadingAll.value = false;
     }),
     // Cloud-only originals were waiting for this.
-    network.subscribe(({ wifi }) => wifi && hasResumed && startPasses())
+    network.subscribe(({ wifi }) => wifi && hasBegun.value && startPasses())
   ];
 
   function resume() {
-    hasResumed = true;
     thorough.renewAllowance();
     startPasses();
+    hasBegun.value = true;
+  }
+
+  function readFirst(ids) {
+    thorough.putFirst(ids);
+    resume();
   }
 
   return {
     isBusy,
     resume,
+    readFirst,
 
     status: computed(() => ({
+      hasBegun: hasBegun.value,
       isBusy: isBusy.value,
       isReadingAll: thorough.isReadingAll.value,
       isReaderDown: thorough.isResting.value,
       unreadCount: unreadCount.value,
+      finishesByItself: unreadCount.value <= thorough.allowance.value,
       unreadableCount: countAt("unreadable"),
       timeLeft: unreadCount.value * thorough.pace.value
     })),
@@ -60,8 +68,7 @@ export default function createReading(context, ledger) {
       await store.change((draft) => {
         ids.forEach((id) => ledger.patch(draft, id, { pass: "quick", doubt: 1 }));
       });
-      thorough.putFirst(ids);
-      resume();
+      readFirst(ids);
     },
 
     close() {

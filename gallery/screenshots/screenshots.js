@@ -15,6 +15,7 @@ export default function createScreenshots(context) {
 
     /** The timeline of a category, or of `PENDING`. */
     inCategory: ledger.byCategory.timeline,
+    includes: (id) => Boolean(ledger.byCategory.keyOf(id)),
     infoOf: ledger.infoOf,
     readText: ledger.readText,
     chooseCategory: ledger.chooseCategory,

@@ -14,8 +14,9 @@ export default function createSorting(context, ledger, reading) {
 
   const pausedBy = computed(() => {
     const { isEnabled, wifiOnly } = prefs.value;
-    if (!isEnabled) return isEnabled === null ? "unasked" : "off";
+    if (isEnabled === false) return "off";
     if (!network.value.online) return "offline";
+    if (!isEnabled) return "unasked";
     if (!account.canCallAs(ownerKey)) return "signIn";
     return wifiOnly && !network.value.wifi ? "wifi" : null;
   });
@@ -59,6 +60,7 @@ export default function createSorting(context, ledger, reading) {
       pausedBy: pausedBy.value,
       isBackingOff: isBackingOff.value,
       queuedCount: queuedCount.value,
+      waitingCount: Math.max(queuedCount.value, ledger.countAwaitingCategory()),
       failedCount: ledger.bySort.timeline("failed").length
     })),
 

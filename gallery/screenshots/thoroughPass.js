@@ -14,9 +14,10 @@ export default function createThoroughPass(context, ledger, quickPass) {
   const allowance = signal(0);
   const isReadingAll = signal(false);
   const pace = signal(FIRST_GUESS_AT_PACE);
-  const retried = signal([]);
+  const askedFor = signal([]);
   let opens = 0;
 
+  const isWaiting = (id) => ["unread", "quick"].includes(ledger.byPass.keyOf(id));
   const doubtOf = (id) => ledger.states.peek(id)?.doubt ?? 1;
 
   function missedByQuickPass(isSkipped) {
@@ -27,17 +28,15 @@ export default function createThoroughPass(context, ledger, quickPass) {
   function worstOfTheNewest(count, isSkipped) {
     const newest = [];
     ledger.byPass.timeline("quick").find((id) => !isSkipped(id) && newest.push(id) === count);
-    const asked = retried.value.filter(
-      (id) => ledger.byPass.keyOf(id) === "quick" && !isSkipped(id)
-    );
     const worse = (worst, id) => (doubtOf(id) > doubtOf(worst) ? id : worst);
-    return asked[0] ?? newest.reduce(worse, newest[0]);
+    return newest.reduce(worse, newest[0]);
   }
 
   function pick(isSkipped) {
     const count = isReadingAll.value ? THOROUGH_READS_PER_OPEN : allowance.value;
     if (count <= 0) return undefined;
-    return missedByQuickPass(isSkipped) ?? worstOfTheNewest(count, isSkipped);
+    const asked = askedFor.value.find((id) => isWaiting(id) && !isSkipped(id));
+    return asked ?? missedByQuickPass(isSkipped) ?? worstOfTheNewest(count, isSkipped);
   }
 
   async function noteFailure(photo, error, isInCloud) {
@@ -71,9 +70,10 @@ export default function createThoroughPass(context, ledger, quickPass) {
 
   return {
     ...loop,
+    allowance,
     isReadingAll,
     pace,
-    putFirst: (ids) => void (retried.value = ids),
+    putFirst: (ids) => void (askedFor.value = ids),
 
     renewAllowance() {
       opens++;
