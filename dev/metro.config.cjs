@@ -1,0 +1,10 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+const phoneConfig = require("../metro.config.cjs");
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.assetExts = phoneConfig.resolver.assetExts;
+config.transformer.babelTransformerPath = phoneConfig.transformer.babelTransformerPath;
+
+module.exports = config;
