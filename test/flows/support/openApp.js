@@ -20,10 +20,10 @@ async function sourceOf(build) {
   return { exportFolder: await (exported[build] ??= exportApp(build)) };
 }
 
-async function signInThroughPopup({ context, page, server }, contact, button) {
+async function signInThroughPopup({ context, page, server }, contact, button = "Sign in") {
   const [popup] = await Promise.all([
     context.waitForEvent("page"),
-    (button ?? page.getByTestId("sign-in")).click()
+    page.getByRole("button", { name: button, exact: true }).click()
   ]);
   const enter = async (name, value) => {
     await popup.locator(`input[name=${name}]`).fill(value);

@@ -2,7 +2,10 @@ const PATIENCE = 30_000;
 
 function enlargeText(scale) {
   const sheet = new CSSStyleSheet();
-  sheet.replaceSync(`html { text-size-adjust: ${scale * 100}% !important }`);
+  sheet.replaceSync(`
+    html { text-size-adjust: ${scale * 100}% !important }
+    [style*="Icons"] { text-size-adjust: 100% }
+  `);
   document.adoptedStyleSheets.push(sheet);
 }
 
