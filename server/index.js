@@ -1,4 +1,3 @@
-import { once } from "node:events";
 import listen from "./http/listen.js";
 import createLogger from "./logger.js";
 import openService from "./openService.js";
@@ -34,7 +33,7 @@ process.on("uncaughtException", (failure) => {
   process.exit(1);
 });
 
-const stopSignal = Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
+const stopSignal = new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
 logger.info({ port: listener.port }, "Listening");
 await stopSignal;
 logger.info("Stopping");

@@ -17,7 +17,8 @@ const settings = {
   SMS_URL: `${gateway.url}/send?password=hunter2`,
   SMS_BODY: '{"to": "{to}", "text": "{text}"}'
 };
-const processes = [spawnServer(settings), spawnServer(settings)];
+const NPM_START = ["npm", "start", "-w", "server", "--silent", "--no-update-notifier"];
+const processes = [spawnServer(settings), spawnServer(settings, NPM_START)];
 const listening = () => Promise.all(processes.map((child) => child.listening()));
 const allLines = () => processes.flatMap(({ lines }) => lines);
 
@@ -85,7 +86,7 @@ test("a gateway's failure is logged without the contact or the gateway's passwor
   assert.doesNotMatch(allLines().join(""), /malika|907654321|hunter2|127\.0\.0\.1|Плов/);
 });
 
-test("on SIGTERM it finishes the request under way, and exits with 0", async () => {
+test("on SIGTERM to npm it finishes the request under way, and exits with 0", async () => {
   const [, url] = await listening();
   const gatewayCalled = new Promise((resolve) => (gateway.answer = resolve));
   const underWay = beginSignIn(url).submit({ contact: "91 765 43 21" });

@@ -3,15 +3,15 @@ import { once } from "node:events";
 import path from "node:path";
 import { createInterface } from "node:readline";
 
-const PRODUCTION_ENTRY = path.resolve(import.meta.dirname, "../../../server/index.js");
+const ROOT = path.resolve(import.meta.dirname, "../../..");
 
 /** Runs the production entry with these settings and no others. `lines` is all that it prints. */
-export function spawnServer(settings, entry = PRODUCTION_ENTRY) {
+export function spawnServer(settings, [command, ...args] = [process.execPath, "server/index.js"]) {
   const forPostgres = Object.entries(process.env).filter(([name]) =>
-    /^(PG|USER$|HOME$)/.test(name)
+    /^(PG|PATH$|USER$|HOME$)/.test(name)
   );
   const env = { ...Object.fromEntries(forPostgres), PORT: "0", ...settings };
-  const child = spawn(process.execPath, [entry], { env });
+  const child = spawn(command, args, { env, cwd: ROOT });
   const exited = once(child, "close").then(([code]) => code);
   const lines = [];
   const [output] = [child.stdout, child.stderr].map((input) =>
