@@ -14,6 +14,7 @@ export default {
   keep: "#4F7A5B",
   keepWash: "#E6F0E6",
   onAccent: "#FFFFFF",
+  marker: "#FFE3C2",
 
   // Decoration, never behind text.
   rose: "#D68089",

@@ -26,12 +26,7 @@ export default function SignInScreen() {
     <Footer>
       {error && <Banner tone="warning" message={describeError(error, t)} />}
       {wasDismissed && <Banner message={t("signIn.dismissed")} />}
-      <Button
-        testID="sign-in"
-        label={label}
-        busy={phase !== "idle"}
-        onPress={account.signIn.start}
-      />
+      <Button label={label} busy={phase !== "idle"} onPress={account.signIn.start} />
       {hasExpired && (
         <Button kind="text" label={t("common:notNow")} onPress={account.postponeSignIn} />
       )}
