@@ -5,10 +5,10 @@ const CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
 
 /** Runs Expo's command line on the browser project, with no network and no questions. */
 export default function runExpo(args) {
-  // CI would turn reloads off.
-  const { CI, ...inherited } = process.env;
   const env = {
-    ...inherited,
+    ...process.env,
+    // CI would turn reloads off.
+    CI: undefined,
     EXPO_OFFLINE: "1",
     EXPO_NO_TELEMETRY: "1",
     EXPO_UNSTABLE_HEADLESS: "1"

@@ -3,7 +3,7 @@ import cameraName from "../samples/cameraName.js";
 import channel from "../site/panel/channel.js";
 import { choose } from "./choices.js";
 import { photosInWords } from "./previews.js";
-import { returnToApp, showHomeScreen } from "./systemScreens.js";
+import { otherApp, returnToApp, showHomeScreen } from "./systemScreens.js";
 
 async function photoFrom(file, screen) {
   const { width = null, height = null } = await createImageBitmap(file).catch(() => ({}));
@@ -48,24 +48,24 @@ export default function obeyControls({ phone, erase, settings }) {
 
   const commands = {
     ...pictureCommands(phone, settings.spareScreenshots),
-    tellState() {},
+    greet: () => "Everything here does what a phone or its owner would.",
     network: (kind) => phone.setNetwork({ online: kind !== "offline", wifi: kind === "wifi" }),
     skip: (time) => phone.clock.advance(Number(time)),
     date: (date) => phone.clock.set(date || Date.now()),
     biometrics: (kind) => phone.biometrics.setKind(kind || null),
     profile: (profile) => restart(() => choose({ profile })),
     language: (language) => restart(() => choose({ languages: [language] })),
-    place: (place) => (place === "away" ? showHomeScreen(phone) : returnToApp()),
+    leave: () => showHomeScreen(phone),
+    return: returnToApp,
     restart: () => restart(),
     reinstall: () => restart(phone.reinstall),
     reset: () => restart(erase),
 
     // Access changes only in the system's settings, so the app learns of it on its return.
     access(level) {
-      const before = phone.appState();
       phone.setAppState("background");
       phone.photos.setAccess(level);
-      phone.setAppState(before === "background" ? before : "active");
+      if (!otherApp()) phone.setAppState("active");
     },
     enrolAnother() {
       phone.biometrics.enrolAnother();
@@ -90,8 +90,7 @@ export default function obeyControls({ phone, erase, settings }) {
       access: phone.photos.access(),
       biometrics: phone.biometrics.kind() ?? "",
       profile: phone.profile,
-      language: settings.phone.languages[0],
-      place: phone.appState() === "background" ? "away" : "app"
+      language: settings.phone.languages[0]
     };
     const state = {
       choices,

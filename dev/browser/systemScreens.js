@@ -30,7 +30,7 @@ async function leaveFor(phone, screen) {
   phone.setAppState("active");
 }
 
-const otherApp = () => document.querySelector("dialog.away");
+export const otherApp = () => document.querySelector("dialog.away");
 
 export const returnToApp = () => otherApp()?.close();
 

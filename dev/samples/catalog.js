@@ -19,11 +19,11 @@ const SHAPES = [
 const PANORAMA = [2100, 700];
 const WIDE_SCENES = ["mountains", "caravan"];
 const SCENES =
-  "registan pomegranates mountains cat plov dome suzani caravan tea tulips bazaar oldTown ceramics blossom bread yurts".split(
+  "registan pomegranates mountains cat tulips dome suzani caravan tea ceramics bazaar oldTown plov blossom bread yurts".split(
     " "
   );
 const PHOTO_COUNT = 112;
-const REPEATED = [9, 19, 35, 64, 83];
+const REPEATED = [15, 21, 35, 64, 83];
 const WORDLESS_BLOCKS = ["picture", "map", "tick"];
 
 /** The newest are days apart, and the oldest weeks. */

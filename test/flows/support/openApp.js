@@ -7,6 +7,7 @@ import { accessibilityFaults, screenshot } from "./inspect.js";
 import libraryOf from "./libraryOf.js";
 import openPage from "./openPage.js";
 import signInQuickly from "./signInQuickly.js";
+import signInThroughPopup from "./signInThroughPopup.js";
 import startServer from "./startServer.js";
 import watchContext from "./watchContext.js";
 
@@ -14,28 +15,9 @@ const exported = {};
 let opened = 0;
 
 async function sourceOf(build) {
-  const { METRO_URL, FLOWS_EXPORT } = process.env;
-  if (!build && (METRO_URL || FLOWS_EXPORT))
-    return { metroUrl: METRO_URL, exportFolder: FLOWS_EXPORT };
+  const given = { metroUrl: process.env.METRO_URL, exportFolder: process.env.FLOWS_EXPORT };
+  if (!build && (given.metroUrl || given.exportFolder)) return given;
   return { exportFolder: await (exported[build] ??= exportApp(build)) };
-}
-
-async function signInThroughPopup({ context, page, server }, contact, button = "Sign in") {
-  const [popup] = await Promise.all([
-    context.waitForEvent("page"),
-    page.getByRole("button", { name: button, exact: true }).click()
-  ]);
-  const enter = async (name, value) => {
-    await popup.locator(`input[name=${name}]`).fill(value);
-    await popup
-      .locator("button[type=submit]")
-      .evaluate((submit) => void setTimeout(() => submit.click()));
-  };
-  const closed = new Promise((resolve) => popup.once("close", resolve));
-  await enter("contact", contact);
-  await popup.locator("input[name=code]").waitFor();
-  await enter("code", server.inbox.messages.at(-1).code);
-  await Promise.race([closed, popup.waitForEvent("close")]);
 }
 
 /**
@@ -135,8 +117,7 @@ export default async function openApp(t, options = {}) {
     close,
     screenshot: (path) => screenshot(page, path),
     accessibilityFaults: () => accessibilityFaults(page),
-    signIn: (given = {}) =>
-      signInThroughPopup({ context, page, server }, given.contact ?? contact, given.button),
+    signIn: (given) => signInThroughPopup(page, server, { contact, ...given }),
 
     async restart(given = {}) {
       await phone(({ kill, saved }) => {

@@ -1,0 +1,23 @@
+async function enter(popup, name, value) {
+  const field = popup.locator(`input[name=${name}]`);
+  await field.fill(value);
+  // The last form closes the popup, which would fail a key press still in flight.
+  await field.evaluate(({ form }) => void setTimeout(() => form.requestSubmit()));
+}
+
+/** From the sign-in screen: presses its button, or the one named, and fills in the server's page. */
+export default async function signInThroughPopup(page, server, { contact, button }) {
+  const screen = (await page.locator("#phone iframe").count())
+    ? page.frameLocator("#phone iframe")
+    : page;
+  const start = button
+    ? screen.getByRole("button", { name: button, exact: true })
+    : screen.getByTestId("sign-in");
+  const [popup] = await Promise.all([page.waitForEvent("popup"), start.click()]);
+  await enter(popup, "contact", contact);
+  await popup.locator("input[name=code]").waitFor();
+  await Promise.all([
+    popup.waitForEvent("close"),
+    enter(popup, "code", server.inbox.messages.at(-1).code)
+  ]);
+}
