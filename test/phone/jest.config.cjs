@@ -1,7 +1,7 @@
 const path = require("node:path");
 
 const SOURCE = "\\.[jt]sx?$";
-const PUBLISHED_AS_MODULES = ["@shopify/flash-list", "p-limit", "yocto-queue"];
+const PUBLISHED_AS_MODULES = ["@shopify/flash-list", "p-limit", "p-timeout", "yocto-queue"];
 
 function project(platform) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
