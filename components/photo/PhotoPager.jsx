@@ -1,7 +1,12 @@
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withTiming
+} from "react-native-reanimated";
 import { scheduleOnUI } from "react-native-worklets";
 import { space } from "../../constants/layout.js";
 import PagerPage from "./pager/PagerPage.jsx";
@@ -14,14 +19,18 @@ const ignore = () => {};
 
 /**
  * Swipes through the list of a `useCursor`, with only the neighbours mounted. `<Picture id>` draws a
- * `ZoomablePicture`. `children({ isZoomed, toggleZoom, pull })` draws what lies over the pages.
+ * `ZoomablePicture`. A pull down is `onDismiss`, if given; any other is `onPull(direction)`.
+ * `children({ isZoomed, toggleZoom, pull })` draws what lies over the pages, and a tall picture
+ * keeps clear of the heights `topBar` and `bottomBar`.
  */
 export default function PhotoPager({
   cursor,
   Picture,
+  topBar = 0,
+  bottomBar = 0,
   onTap = ignore,
-  onPullDown = ignore,
-  onPullUp = ignore,
+  onPull = ignore,
+  onDismiss,
   children
 }) {
   const { list, id, index } = cursor;
@@ -34,6 +43,9 @@ export default function PhotoPager({
   const position = useSharedValue(0);
   const pull = useSharedValue(0);
   const zoom = useZoom({ width, height }, id);
+  const top = useDerivedValue(() => withTiming(topBar));
+  const bottom = useDerivedValue(() => withTiming(bottomBar));
+  const bars = useDerivedValue(() => ({ top: top.get(), bottom: bottom.get() }));
   const first = page - index;
   const last = first + list.length - 1;
 
@@ -42,7 +54,7 @@ export default function PhotoPager({
     cursor.moveTo(to - first);
   }
 
-  const handlers = { onTurn, onTap, onPullDown, onPullUp };
+  const handlers = { onTurn, onTap, onPull, onDismiss };
   const gesture = usePagerGesture({ zoom, position, pull, stride, first, last, handlers });
   const slid = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * stride }] }));
   const isZoomed = zoom.zoomedId === id;
@@ -58,7 +70,7 @@ export default function PhotoPager({
         left={(page + step) * stride}
         isCurrent={step === 0}
         isZoomed={step === 0 && isZoomed}
-        {...{ Picture, width, height, pull }}
+        {...{ Picture, width, height, pull, bars }}
         {...zoom.values}
       />
     );

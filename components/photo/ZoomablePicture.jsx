@@ -1,7 +1,8 @@
 import { Image } from "expo-image";
 import { use, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, PixelRatio, StyleSheet, View } from "react-native";
+import { ActivityIndicator, PixelRatio, StyleSheet } from "react-native";
+import Animated, { clamp, useAnimatedStyle } from "react-native-reanimated";
 import colors from "../../constants/colors.js";
 import { radius, space } from "../../constants/layout.js";
 import { PageContext } from "./pager/PagerPage.jsx";
@@ -15,7 +16,7 @@ import pictureProps from "./pictureProps.js";
  */
 export default function ZoomablePicture({ uri, label, isPrivate, problem }) {
   const { t } = useTranslation("library");
-  const { frame, isCurrent, isZoomed, picture } = use(PageContext);
+  const { frame, isCurrent, isZoomed, picture, margins } = use(PageContext);
   // The decoded shape is upright, which the system's record of a photo need not be.
   const [shape, setShape] = useState(null);
   const [failedUri, setFailedUri] = useState(null);
@@ -24,6 +25,13 @@ export default function ZoomablePicture({ uri, label, isPrivate, problem }) {
   useEffect(() => {
     if (isCurrent) picture.set({ width, height, ...zoomLevels(frame, { width, height }) });
   }, [isCurrent, picture, frame, width, height]);
+
+  const clearOfBars = useAnimatedStyle(() => {
+    const { top, bottom } = margins.get();
+    const scale = clamp((frame.height - top - bottom) / height, 0, 1);
+    const spare = (frame.height - height * scale) / 2;
+    return { transform: [{ translateY: clamp(0, top - spare, spare - bottom) }, { scale }] };
+  });
 
   if (problem || (uri && uri === failedUri)) {
     return <PicturePlaceholder message={problem || t("viewer.unreadable")} style={styles.notice} />;
@@ -34,7 +42,12 @@ export default function ZoomablePicture({ uri, label, isPrivate, problem }) {
   const larger = { width: width * times, height: height * times };
 
   return (
-    <View accessible role="img" aria-label={label ?? t("photo")} style={styles.room}>
+    <Animated.View
+      accessible
+      role="img"
+      aria-label={label ?? t("photo")}
+      style={[styles.room, clearOfBars]}
+    >
       {!shape && <ActivityIndicator aria-hidden color={colors.rose} />}
       {uri && (
         <Image
@@ -54,7 +67,7 @@ export default function ZoomablePicture({ uri, label, isPrivate, problem }) {
           style={[styles.sharp, larger, { transform: [{ scale: 1 / times }] }]}
         />
       )}
-    </View>
+    </Animated.View>
   );
 }
 

@@ -34,5 +34,5 @@ export default function NightBar({ edge, isShown, pull, onLayout, children }) {
 const styles = StyleSheet.create({
   bar: { position: "absolute", width: "100%", paddingHorizontal: space.xs },
   // Dark enough for the second text to keep its contrast over a white screenshot.
-  shade: { position: "absolute", inset: 0, opacity: 0.85, backgroundColor: colors.night }
+  shade: { position: "absolute", inset: 0, opacity: 0.94, backgroundColor: colors.night }
 });

@@ -41,6 +41,6 @@ export default function Stepper({ cursor: { list, index, moveTo } }) {
 }
 
 const styles = StyleSheet.create({
-  stepper: { flex: 1, flexDirection: "row", alignItems: "center", justifyContent: "center" },
+  stepper: { flexShrink: 1, flexDirection: "row", alignItems: "center", justifyContent: "center" },
   place: { minWidth: 72, flexShrink: 1, fontVariant: ["tabular-nums"] }
 });

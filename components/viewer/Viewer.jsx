@@ -1,6 +1,5 @@
 import { useNavigation } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
-import { useTranslation } from "react-i18next";
 import { useCollection } from "../../contexts/CollectionContext.js";
 import { useGallery } from "../../contexts/GalleryContext.js";
 import useCursor from "../../contexts/useCursor.js";
@@ -15,7 +14,6 @@ import PhotoFacts from "./PhotoFacts.jsx";
 
 /** Library photos, full screen, beginning at `firstId`. */
 export default function Viewer({ list, firstId, readOnly, onClose }) {
-  const { t } = useTranslation("library");
   const { report } = useGallery();
   const { library } = useCollection();
   const navigation = useNavigation();
@@ -40,7 +38,7 @@ export default function Viewer({ list, firstId, readOnly, onClose }) {
   const shown = photo && {
     title: format.date(photo.takenAt),
     subtitle: format.time(photo.takenAt) + (bytes ? ` · ${format.bytes(bytes)}` : ""),
-    detailsHint: photo.isScreenshot && t("viewer.textAndCategory"),
+    hasText: photo.isScreenshot,
     details: (
       <>
         {photo.isScreenshot && <ScreenshotDetails id={id} />}

@@ -43,6 +43,7 @@ export default {
     zoomOut: "Zoom out",
     details: "Details",
     hideDetails: "Hide details",
+    text: "Text",
     textAndCategory: "Text and category",
     unreadable:
       "This picture can’t be shown. It may be damaged, or in a format this phone can’t open.",

@@ -43,6 +43,7 @@ export default {
     zoomOut: "Kichraytirish",
     details: "Tafsilotlar",
     hideDetails: "Tafsilotlarni yashirish",
+    text: "Matn",
     textAndCategory: "Matn va toifa",
     unreadable: "Suratni koʻrsatib boʻlmadi. Fayl buzilgan yoki telefon bu formatni ocholmaydi.",
     gone: "Surat endi mavjud emas.",

@@ -1,16 +1,22 @@
 import { createContext, memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Animated, { clamp, useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
 
 const PULL_SHRINK = 0.5;
+const ZOOM_UNDER_BARS = 0.4;
 
 export const PageContext = createContext(null);
 
-function PagerPage({ id, Picture, left, width, height, isCurrent, isZoomed, pull, ...zoom }) {
+function PagerPage({ id, Picture, left, width, height, isCurrent, isZoomed, pull, bars, ...zoom }) {
   const { picture, owner, scale, x, y } = zoom;
+  // As it is zoomed, a picture stops keeping clear of the bars.
+  const margins = useDerivedValue(() => {
+    const share = owner.get() === id ? clamp(1 - (scale.get() - 1) / ZOOM_UNDER_BARS, 0, 1) : 1;
+    return { top: share * bars.get().top, bottom: share * bars.get().bottom };
+  });
   const page = useMemo(
-    () => ({ frame: { width, height }, isCurrent, isZoomed, picture }),
-    [width, height, isCurrent, isZoomed, picture]
+    () => ({ frame: { width, height }, isCurrent, isZoomed, picture, margins }),
+    [width, height, isCurrent, isZoomed, picture, margins]
   );
 
   const moved = useAnimatedStyle(() => {

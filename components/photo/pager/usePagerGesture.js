@@ -17,7 +17,7 @@ const END_RESISTANCE = 0.3;
  * counts pages, from `first` to `last`.
  */
 export default function usePagerGesture({ zoom, position, pull, stride, first, last, handlers }) {
-  const { onTurn, onTap, onPullDown, onPullUp } = handlers;
+  const { onTurn, onTap, onPull, onDismiss } = handlers;
   const { isZoomed, isAtSide, move, fling, pinch, endPinch, toggle } = zoom;
   const page = useSharedValue(0);
   const doing = useSharedValue(null);
@@ -69,7 +69,11 @@ export default function usePagerGesture({ zoom, position, pull, stride, first, l
       // A flick back the other way calls the drag off.
       if (isLetGo && done === "turn" && carriedX * translationX > 0) turnBy(carriedX);
       if (isLetGo && done === "pull" && carriedY * Math.sign(translationY) > PULLING_DISTANCE) {
-        scheduleOnRN(carriedY > 0 ? onPullDown : onPullUp);
+        if (carriedY > 0 && onDismiss) {
+          pull.set(withTiming(pull.get() + PULLING_DISTANCE, GLIDE));
+          return scheduleOnRN(onDismiss);
+        }
+        scheduleOnRN(onPull, carriedY > 0 ? "down" : "up");
       }
       comeToRest();
     });

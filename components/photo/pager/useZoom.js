@@ -33,7 +33,7 @@ export default function useZoom({ width, height }, id) {
     scale.set(withTiming(1, SETTLE));
     x.set(withTiming(0, SETTLE));
     y.set(withTiming(0, SETTLE));
-  }, [id, scale, x, y]);
+  }, [id, width, height, scale, x, y]);
 
   const isZoomed = () => {
     "worklet";

@@ -1,0 +1,46 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { size, space } from "../../constants/layout.js";
+import GlyphButton from "../common/GlyphButton.jsx";
+import Text from "../common/Text.jsx";
+
+const LINE = { centered: true, numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+
+export default function TitleRow({ title, subtitle, action, onBack }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <GlyphButton
+        icon="chevron-left"
+        iconSize={32}
+        color="nightText"
+        label={t("back")}
+        onPress={onBack}
+      />
+      <View style={styles.words}>
+        {title && (
+          <Text role="heading" variant="hand" color="nightText" {...LINE}>
+            {title}
+          </Text>
+        )}
+        {subtitle && (
+          <Text variant="caption" color="nightSecondText" {...LINE}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={styles.action}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.bar,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: space.xs
+  },
+  words: { flex: 1 },
+  action: { width: size.touch }
+});
