@@ -5,14 +5,12 @@ async function enter(popup, name, value) {
   await field.evaluate(({ form }) => void setTimeout(() => form.requestSubmit()));
 }
 
-/** From the sign-in screen: presses its button, or the one named, and fills in the server's page. */
-export default async function signInThroughPopup(page, server, { contact, button }) {
+/** From the sign-in screen: presses the button and fills in the server's page. */
+export default async function signInThroughPopup(page, server, { contact, button = "Sign in" }) {
   const screen = (await page.locator("#phone iframe").count())
     ? page.frameLocator("#phone iframe")
     : page;
-  const start = button
-    ? screen.getByRole("button", { name: button, exact: true })
-    : screen.getByTestId("sign-in");
+  const start = screen.getByRole("button", { name: button, exact: true });
   const [popup] = await Promise.all([page.waitForEvent("popup"), start.click()]);
   await enter(popup, "contact", contact);
   await popup.locator("input[name=code]").waitFor();
