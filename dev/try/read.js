@@ -3,7 +3,7 @@ import path from "node:path";
 import { createReader } from "../../device/reading/createReader.js";
 import maskText from "../../gallery/screenshots/maskText.js";
 import { tidyReading } from "../../gallery/screenshots/readings.js";
-import { createSorter } from "../../server/sorter/index.js";
+import createSorter from "../../server/sorter/index.js";
 import { launchChromium } from "../chromium.js";
 import { createChromiumHost } from "../reading/chromiumHost.js";
 
