@@ -1,12 +1,6 @@
 import { setTimeout as delay } from "node:timers/promises";
-import listen from "../server/http/listen.js";
+import freePort from "./freePort.js";
 import runExpo from "./runExpo.js";
-
-async function freePort() {
-  const { port, close } = await listen(() => {}, { host: "127.0.0.1", port: 0 });
-  await close();
-  return port;
-}
 
 async function buildOnceUp(url) {
   let page;
