@@ -6,13 +6,19 @@ const ToastContext = createContext(null);
 function createToasts() {
   const current = signal(null);
   const barHeights = signal({});
+  const overlayCount = signal(0);
   let shown = 0;
   return {
     current,
     barHeights,
+    overlayCount,
     show: (message, action) => void (current.value = { id: ++shown, message, action }),
     dismiss: () => void (current.value = null),
-    setBarHeight: (bar, height) => void (barHeights.value = { ...barHeights.value, [bar]: height })
+    setBarHeight: (bar, height) => void (barHeights.value = { ...barHeights.value, [bar]: height }),
+    countOverlay() {
+      overlayCount.value++;
+      return () => void overlayCount.value--;
+    }
   };
 }
 

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from "re
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import colors from "../../constants/colors.js";
 import { space } from "../../constants/layout.js";
+import Toast from "./Toast.jsx";
 
 /**
  * What a dialog or a sheet stands on. `onClose` asks to close it, by Back or a tap outside, and
@@ -38,6 +39,7 @@ export default function Overlay({ visible, label, onClose, onClosed, style, chil
       >
         {children}
       </KeyboardAvoidingView>
+      {visible && <Toast inOverlay />}
     </Modal>
   );
 }

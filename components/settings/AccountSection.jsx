@@ -12,7 +12,7 @@ export default function AccountSection() {
   const format = useFormat();
   const confirm = useConfirm();
   const { account } = useGallery();
-  const { provider, displayName, createdAt, isExpired } = useSignal(account.session);
+  const { provider, contact, displayName, createdAt, isExpired } = useSignal(account.session);
 
   const [signOut] = useAction(async () => {
     const isSure = await confirm({
@@ -27,7 +27,7 @@ export default function AccountSection() {
     <Section title={t("account.title")}>
       <Row
         icon={provider === "mail" ? "email-outline" : "cellphone"}
-        label={displayName}
+        label={provider === "mail" ? contact : displayName}
         detail={t("account.since", { date: format.date(createdAt) })}
       />
       {isExpired && (

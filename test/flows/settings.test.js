@@ -1,0 +1,123 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { MINUTE } from "../../constants/time.js";
+import openApp from "./support/openApp.js";
+
+const photos = [{}, { isScreenshot: true, text: "Transfer receipt for card 8600 1234 5678 9012" }];
+
+const press = (page, name) => page.getByRole("button", { name }).click();
+
+/** Returns a function that says whether the server still has the account. */
+async function watchAccount({ phone, server }) {
+  const token = await phone(({ keychain }) => keychain.get("session"));
+  const headers = { Authorization: `Bearer ${token}` };
+  return async () => (await fetch(`${server.url}/account`, { headers })).ok;
+}
+
+async function confirmDeletion(page, word) {
+  await page.getByRole("textbox", { name: "Type DELETE to confirm" }).fill(word);
+  await press(page, "Delete my account");
+}
+
+test("the language changes at once, and is kept", async (t) => {
+  const { page, restart } = await openApp(t, { photos, language: "ru", path: "/settings" });
+  await press(page, "Язык");
+  await page.getByRole("radio", { name: "Oʻzbekcha" }).click();
+  await press(page, "Orqaga");
+  await page.getByRole("tab", { name: "Skrinshotlar" }).waitFor();
+
+  await restart();
+  await page.getByRole("tab", { name: "Skrinshotlar" }).waitFor();
+});
+
+test("sorting asks first, Privacy shows what was sent, and signing out clears that", async (t) => {
+  const app = await openApp(t, { photos, sorting: null, path: "/settings" });
+  const { page } = app;
+  const sortRequests = () => app.requests.filter(({ path }) => path === "/sort");
+  await page.getByRole("switch", { name: "Sort screenshots" }).click();
+  await page.getByText("Send text for sorting?").waitFor();
+  assert.deepEqual(sortRequests(), []);
+
+  await press(page, "Turn on");
+  await press(page, "Privacy");
+  const shown = await page.getByText("Transfer receipt").textContent();
+  const [sent] = JSON.parse(sortRequests()[0].body);
+  assert.equal(shown, `text: ${sent.text}`);
+  assert.doesNotMatch(shown, /8600/);
+
+  await press(page, "Back");
+  await press(page, "Sign out");
+  const isEnded = (reply) => reply.request().method() === "DELETE" && reply.ok();
+  await Promise.all([page.waitForResponse(isEnded), press(page.getByRole("dialog"), "Sign out")]);
+  await app.signIn();
+  await press(page, "Settings");
+  await press(page, "Privacy");
+  await page.getByText("Nothing to show").waitFor();
+});
+
+test("acceptance check 12: deleting the account returns to onboarding and spares the photos", async (t) => {
+  const app = await openApp(t, { photos, path: "/settings" });
+  const { page } = app;
+  const accountExists = await watchAccount(app);
+  await press(page, "Delete account");
+  await confirmDeletion(page, "delet");
+  await page.getByText("Type the word DELETE").waitFor();
+  assert.equal(await accountExists(), true);
+
+  await confirmDeletion(page, " Delete ");
+  await page.getByRole("heading", { name: "Find any screenshot" }).waitFor();
+  await page.getByText("Your account is deleted").waitFor();
+  assert.equal(await accountExists(), false);
+  const left = await app.phone(async ({ settle, photos, files, keychain, storage }) => {
+    await settle();
+    return [photos.all().length, files.paths(), keychain.keys(), storage.names()];
+  });
+  assert.deepEqual(left, [2, [], [], ["sandiq"]]);
+});
+
+test("acceptance check 12: with the server down, a restart, and the first reply lost", async (t) => {
+  const app = await openApp(t, { photos, path: "/settings/delete-account" });
+  const { page, server } = app;
+  const accountExists = await watchAccount(app);
+  const pending = page.getByText("Account deletion is pending");
+  await server.stop();
+  await confirmDeletion(page, "DELETE");
+  await pending.waitFor();
+  assert.deepEqual(await app.phone(({ storage }) => storage.names()), ["sandiq"]);
+
+  await app.restart();
+  await pending.waitFor();
+  let noteLoss;
+  const replyLost = new Promise((resolve) => (noteLoss = resolve));
+  await page.route(`${server.url}/account`, async (route) => {
+    await route.fetch().then(noteLoss, () => {});
+    await route.abort();
+  });
+  await server.start();
+  await press(page, "Try now");
+  await replyLost;
+  assert.equal(await accountExists(), false);
+  await page.getByRole("button", { name: "Try now" }).waitFor();
+  await page.getByRole("progressbar", { includeHidden: true }).waitFor({ state: "detached" });
+
+  await page.unrouteAll({ behavior: "wait" });
+  await app.phone(({ clock }, wait) => clock.advance(wait), MINUTE);
+  await page.getByText("Your account is deleted").waitFor();
+});
+
+test("a screen that breaks gives way to a friendly one, which leads home", async (t) => {
+  const { page } = await openApp(t, {
+    photos,
+    path: "/settings",
+    allowProblems: [/Invalid time value/],
+    beforeLaunch: ({ dump, storage }) => {
+      for (const [key, row] of Object.entries(dump().storage.sandiq)) {
+        storage.setRow("sandiq", key, row.replace(/"createdAt":"[^"]*"/, '"createdAt":"never"'));
+      }
+    }
+  });
+  await press(page, "Back to my photos");
+  await press(page, "Settings");
+  await press(page, "Back to my photos");
+  await page.getByTestId("photo").nth(1).waitFor();
+});
