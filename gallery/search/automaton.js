@@ -9,6 +9,7 @@ const ALPHABET = `${ANY}0123456789abcdefghijklmnopqrstuvwxyzöğşçабвгде
 /** Where in a state's table each letter is. Letters of other scripts share 0, which stays empty. */
 export const COLUMNS = new Uint8Array(0x10000);
 for (let at = 0; at < ALPHABET.length; at++) COLUMNS[ALPHABET.charCodeAt(at)] = at + 1;
+export const COLUMN_COUNT = ALPHABET.length + 1;
 
 let nodeCount = 0;
 
@@ -45,6 +46,8 @@ const newState = () => ({
   members: [],
   grade: NO_MATCH,
   next: null,
+  named: [],
+  namesOtherScript: false,
   otherwise: false
 });
 
@@ -80,8 +83,8 @@ function advance({ members }, code) {
  * Turns a pattern into a machine that takes one table look-up per letter, however many spellings
  * the pattern holds. States are made as words need them. The state after a letter is
  * `state.next[COLUMNS[code]] ?? follow(state, code)`, and false when no match is left.
- * `state.otherwise` follows any letter that the pattern does not name there, and `state.grade` is
- * the grade of a word that ends there.
+ * `state.otherwise` follows any letter but those in `state.named`, and `state.grade` is the grade
+ * of a word that ends there.
  */
 export function compile(pattern) {
   const states = new Map();
@@ -93,12 +96,18 @@ export function compile(pattern) {
     if (earlier) return earlier;
     states.set(name, state);
     state.otherwise = known(advance(state, ANY_CODE));
-    const next = new Array(ALPHABET.length + 1).fill(state.otherwise);
+    const next = new Array(COLUMN_COUNT).fill(state.otherwise);
     next[0] = null;
     for (let member = state.members.length - 1; member >= 0; member--) {
-      const { edges } = state.members[member];
-      for (let index = edges.length - 1; index >= 0; index--)
-        next[COLUMNS[edges[index].code]] = null;
+      const { edges, grade } = state.members[member];
+      for (let index = edges.length - 1; index >= 0; index--) {
+        const { code, effect } = edges[index];
+        const column = COLUMNS[code];
+        if (!effect[grade] || (column && next[column] === null)) continue;
+        next[column] = null;
+        state.named.push(code);
+        if (!column) state.namesOtherScript = true;
+      }
     }
     state.next = next;
     return state;

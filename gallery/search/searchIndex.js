@@ -1,5 +1,5 @@
 import createFormShelf from "./formShelf.js";
-import { betterOf, GRADE_COUNT, worstShownWith } from "./grades.js";
+import { betterOf, worstShownWith } from "./grades.js";
 import createNewestFirst from "./newestFirst.js";
 import parseQuery from "./query.js";
 import wordTerm from "./wordTerm.js";
@@ -86,13 +86,17 @@ export default function createSearchIndex() {
     if (!query.trim()) return null;
     const needs = parseQuery(query);
     if (!needs.length) return [];
-    const { slots, grades } = meetingAll(needs, shelf.everySlot, meetingAny);
-    const byGrade = Array.from({ length: GRADE_COUNT }, () => []);
-    order.inOrder(slots).forEach((slot) => {
-      if (ids[slot] !== REMOVED) byGrade[grades[slot]].push(ids[slot]);
+    const results = [];
+    let worstShown = Infinity;
+    order.byGrade(meetingAll(needs, shelf.everySlot, meetingAny)).forEach((slots, grade) => {
+      if (grade > worstShown) return;
+      for (let index = 0, count = slots.length; index < count; index++) {
+        const id = ids[slots[index]];
+        if (id !== REMOVED) results.push(id);
+      }
+      if (results.length) worstShown = Math.min(worstShown, worstShownWith(grade));
     });
-    const best = byGrade.findIndex((found) => found.length);
-    return [].concat(...byGrade.slice(0, worstShownWith(best) + 1));
+    return results;
   }
 
   return { set, remove, search, prepare };

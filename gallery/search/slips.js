@@ -3,7 +3,7 @@ import { KEEP, LIKELY_SLIP, RESPELL, SLIP } from "./grades.js";
 import { CYRILLIC, LATIN, pairs, scriptOf } from "./letters.js";
 import { DIGRAPHS, OTHER_DIGRAPHS } from "./spellings.js";
 
-const LATIN_SOUNDS = [ANY, ...new Set(DIGRAPHS.map(([latin]) => latin))];
+const LATIN_DIGRAPHS = [...new Set(DIGRAPHS.map(([latin]) => latin))];
 const TYPED_DIGRAPHS = [...DIGRAPHS, ...OTHER_DIGRAPHS.filter(([latin]) => /^.h$/.test(latin))];
 
 // What readers confuse, and the o and a of words that Uzbek and Russian share: somsa, самса.
@@ -12,6 +12,15 @@ const LIKELY_SLIPS = pairs(
 );
 
 export const isTrusted = ({ effect }) => effect === KEEP || effect === RESPELL;
+
+/** A node from which any one letter leads on, or also sh, ch, ts, ya, yo or yu. */
+function anySound(to, withDigraphs) {
+  const before = node();
+  link(before, ANY, to);
+  if (!withDigraphs) return before;
+  for (const digraph of LATIN_DIGRAPHS) link(before, digraph, to);
+  return before;
+}
 
 const swappedAtJoint = (head, tail) =>
   head.slice(0, -1) + tail.charAt(0) + head.slice(-1) + tail.slice(1);
@@ -23,23 +32,23 @@ const swappedAtJoint = (head, tail) =>
  */
 export function addSlips({ word, script, steps, places, changedEnd, droppedEnd }) {
   const crosses = script !== scriptOf(word);
-  const sounds = crosses && script === LATIN ? LATIN_SOUNDS : [ANY];
-  const anySoundTo = places.map((place, at) => {
-    const before = node();
-    for (const sound of sounds) link(before, sound, at === word.length ? changedEnd : place);
-    return before;
-  });
+  // All slips at a place sit behind one link, which a match that has had its slip does not pass.
+  const slipAt = places.map(() => node());
+  const anySoundTo = places.map((place, at) =>
+    anySound(at === word.length ? changedEnd : place, crosses && script === LATIN)
+  );
   const dropOrChange = (from, to) => {
-    link(places[from], "", to === word.length ? droppedEnd : places[to], SLIP);
-    link(places[from], "", anySoundTo[to], SLIP);
+    link(slipAt[from], "", to === word.length ? droppedEnd : places[to]);
+    link(slipAt[from], "", anySoundTo[to]);
   };
-  const slip = (from, letters, to) => link(places[from], letters, places[to], SLIP);
+  const slip = (from, letters, to) => link(slipAt[from], letters, places[to]);
 
   const stepsFrom = places.map(() => []);
   for (const step of steps) if (isTrusted(step)) stepsFrom[step.from].push(step);
 
   for (let from = 0; from < word.length; from++) {
-    link(places[from], "", anySoundTo[from], SLIP);
+    link(places[from], "", slipAt[from], SLIP);
+    link(slipAt[from], "", anySoundTo[from]);
     dropOrChange(from, from + 1);
     for (const { to, letters, effect } of stepsFrom[from]) {
       for (const next of stepsFrom[to]) {

@@ -119,11 +119,16 @@ function addHalfTypedSounds(word, places) {
 function byLook({ word, size, stems }, wrongScript, steps) {
   const places = placesIn(word);
   const closeness = { roughly: size >= LONGER_WORD - 1 };
+  let drawnUpTo = 0;
   for (const { from, to, letters } of steps.filter(isTrusted)) {
+    if (from > drawnUpTo) break;
     for (const drawn of drawnIn(wrongScript, letters, closeness)) {
       link(places[from], drawn, places[to], DOUBT);
+      drawnUpTo = Math.max(drawnUpTo, to);
     }
   }
+  // Most words have a letter with no twin.
+  if (drawnUpTo < (stems[0]?.length ?? word.length)) return node();
   // HOME is how НОМЕР starts.
   link(places[word.length], "", word.length > LONGER_WORD ? ANY_REST : END);
   if (wrongScript === LATIN) {

@@ -1,8 +1,10 @@
-import { COLUMNS, isSettled } from "./automaton.js";
+import { COLUMN_COUNT, COLUMNS, isSettled } from "./automaton.js";
 
 const ROOT = 0;
 const GROWTH = 1.25;
-const REMEMBERED_WORDS = 30000;
+const REMEMBERED_WORDS = 16000;
+const MANY_CHILDREN = 9;
+const MAX_TABLES = 0xffff;
 
 function grown(array) {
   const larger = new array.constructor(Math.ceil(array.length * GROWTH));
@@ -20,7 +22,11 @@ export default function createWordTree() {
   let firstChild = new Int32Array(1);
   let nextSibling = new Int32Array(1);
   let lastEntry = new Int32Array(1);
+  let tableOf = new Uint16Array(1);
   let nodeCount = 1;
+  // A node with many children also has a table of them by letter. Table 0 stays empty.
+  let tables = new Int32Array(COLUMN_COUNT);
+  let tableCount = 1;
   // By entry: one for each word of each slot.
   let entrySlot = new Int32Array(1);
   let earlierEntry = new Int32Array(1);
@@ -35,7 +41,7 @@ export default function createWordTree() {
     const child = nodeCount++;
     if (child === letters.length) {
       [letters, firstChild] = [letters, firstChild].map(grown);
-      [nextSibling, lastEntry] = [nextSibling, lastEntry].map(grown);
+      [nextSibling, lastEntry, tableOf] = [nextSibling, lastEntry, tableOf].map(grown);
     }
     letters[child] = code;
     return child;
@@ -50,20 +56,33 @@ export default function createWordTree() {
     return entry;
   }
 
+  function addTable(parent) {
+    tableOf[parent] = tableCount++;
+    while (tables.length < tableCount * COLUMN_COUNT) tables = grown(tables);
+  }
+
+  /** Finds or makes a child that the parent's table, if it has one, does not list. */
+  function childFor(parent, code) {
+    let count = 1;
+    for (let child = firstChild[parent]; child; child = nextSibling[child], count++) {
+      if (letters[child] === code) return child;
+    }
+    const made = newNode(code);
+    nextSibling[made] = firstChild[parent];
+    firstChild[parent] = made;
+    if (count === MANY_CHILDREN && tableCount < MAX_TABLES) addTable(parent);
+    const table = tableOf[parent] * COLUMN_COUNT;
+    for (let child = table && made; child; child = nextSibling[child]) {
+      if (COLUMNS[letters[child]]) tables[table + COLUMNS[letters[child]]] = child;
+    }
+    return made;
+  }
+
   function nodeFor(word) {
     let parent = ROOT;
     for (let at = 0; at < word.length; at++) {
       const code = word.charCodeAt(at);
-      let child = firstChild[parent];
-      let before = 0;
-      while (child && letters[child] !== code) child = nextSibling[(before = child)];
-      if (!child) {
-        // Last among its siblings, so that common letters, which come early, are found first.
-        child = newNode(code);
-        if (before) nextSibling[before] = child;
-        else firstChild[parent] = child;
-      }
-      parent = child;
+      parent = tables[tableOf[parent] * COLUMN_COUNT + COLUMNS[code]] || childFor(parent, code);
     }
     if (remembered.size < REMEMBERED_WORDS) remembered.set(word, parent);
     return parent;
@@ -105,24 +124,35 @@ export default function createWordTree() {
       }
     }
 
-    function visit(parent, state, given) {
-      const { next } = state;
+    function enter(child, reached, isInitial) {
+      const { grade, otherwise } = reached;
+      if (grade && isSettled(reached)) return giveToAllUnder(child, grade);
+      if (grade && lastEntry[child]) give(grade, lastEntry[child]);
+      const given = isInitial && isSettled(otherwise) && otherwise;
+      if (given) give(given.grade, lastUnder.get(letters[child]));
+      if (firstChild[child]) visitChildren(child, reached, given);
+    }
+
+    /** `given` is a state whose grade every slot under the parent already has. */
+    function visitChildren(parent, state, given) {
+      const { next, named } = state;
+      const table = tableOf[parent] * COLUMN_COUNT;
+      if (table && !state.otherwise && !state.namesOtherScript) {
+        for (let index = named.length - 1; index >= 0; index--) {
+          const column = COLUMNS[named[index]];
+          const child = tables[table + column];
+          const reached = child && (next[column] ?? follow(state, named[index]));
+          if (reached) enter(child, reached, parent === ROOT);
+        }
+        return;
+      }
       for (let child = firstChild[parent]; child; child = nextSibling[child]) {
         const reached = next[COLUMNS[letters[child]]] ?? follow(state, letters[child]);
-        if (!reached || reached === given) continue;
-        if (reached.grade && isSettled(reached)) {
-          giveToAllUnder(child, reached.grade);
-          continue;
-        }
-        if (reached.grade && lastEntry[child]) give(reached.grade, lastEntry[child]);
-        if (parent === ROOT && isSettled(reached.otherwise)) {
-          give(reached.otherwise.grade, lastUnder.get(letters[child]));
-          visit(child, reached, reached.otherwise);
-        } else if (firstChild[child]) visit(child, reached, null);
+        if (reached && reached !== given) enter(child, reached, parent === ROOT);
       }
     }
 
-    visit(ROOT, start, null);
+    visitChildren(ROOT, start, false);
     return { slots, grades };
   }
 
