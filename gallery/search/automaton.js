@@ -127,9 +127,9 @@ export function compile(pattern) {
 /** Whether every word that gets this far has the state's grade, whatever letters remain. */
 export const isSettled = (state) => state && state.otherwise === state;
 
-/** The length of the shortest word that a machine matches. */
-export function shortestMatch({ start }) {
+/** The length of the shortest word that a machine matches, counted no further than `limit`. */
+export function shortestMatch({ start }, limit) {
   let length = 0;
-  for (let state = start; state && !state.grade; state = advance(state)) length++;
+  for (let state = start; state && !state.grade && length < limit; state = advance(state)) length++;
   return length;
 }

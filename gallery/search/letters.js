@@ -57,13 +57,16 @@ const STAND_INS = new Map(
   )
 );
 
-/** A lower-case word without accents, its apostrophes as ' and its hyphens as -. */
+/**
+ * A lower-case word without accents, its apostrophes as ' and its hyphens as -. A double quote may
+ * be a mark or a gap between words, so it becomes both.
+ */
 export function plainLetters(word) {
   let plain = "";
   for (let at = 0; at < word.length; at++) {
     const letter = word[at];
     const kind = kindOf(word.charCodeAt(at));
-    if (kind === APOSTROPHE) plain += "'";
+    if (kind === APOSTROPHE) plain += /["“”]/.test(letter) ? "'-" : "'";
     else if (kind === OTHER_LETTER) plain += STAND_INS.get(letter) ?? withoutAccent(letter);
     else plain += kind & IN_WORD ? letter : "-";
   }

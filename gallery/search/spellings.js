@@ -60,13 +60,13 @@ const CYRILLIC_AS_LATIN = [
   [same, "е:ye", /(^|[аеёиоуыэюяўьъ])_/],
   [same, "х:h", /(^|[^сц])_/],
   [same, "ц:c", /_[еиы]|..._/],
-  [same, "ь: ъ:", /._./],
+  [same, "ь: ъ:", /[^ьъ]_./],
   [usual, "к:q у:ö г:ğ ҳ:x,kh ё:yö"],
   [usual, "ь:y", /_[ои]/],
   [unmarked, "ў:o ғ:g"],
   [unmarked, "ц:c", /.._$/],
-  [usual, "ъ:", /._$/],
-  [rare, "ь:", /._$/],
+  [usual, "ъ:", /[^ьъ]_$/],
+  [rare, "ь:", /[^ьъ]_$/],
   [rare, "х:h ц:c,tz ы:i й:i,j ё:e,jo,io е:ye,je,ie я:ja,ia ю:ju,iu ия:ia кс:x дж:j цц:zz ғ:gh"],
   [rare, "ий:y,i ый:y,i", /.._$/],
   [rare, "к:c", /_([^еиыэ]|$)/],
@@ -97,7 +97,7 @@ const CYRILLIC_AS_CYRILLIC = [
   [usual, "к:қ у:ў г:ғ х:ҳ ҳ:х"],
   [unmarked, "қ:к ў:у ғ:г"],
   [rare, "й:и и:й ъ:ь ь:ъ йо:ё ё:йо"],
-  [rare, "ъ: ь:", /._./],
+  [rare, "ъ: ь:", /[^ьъ]_./],
   [doubtful, ":ъ,ь", /._./],
   [doubtful, "е:э э:е ш:щ щ:ш"]
 ];
@@ -161,15 +161,19 @@ export function spellingSteps(word, script, size) {
   return [...steps, ...doubled];
 }
 
-/** An ending in the other script: Uzbek has one spelling there, and Russian several. */
-export function transliterations(ending) {
-  const fromLatin = scriptOf(ending) === LATIN;
-  const rules = fromLatin ? RULES[LATIN][CYRILLIC] : RULES[CYRILLIC][LATIN];
+const letterSpellings = {};
+
+function spellingsOfLetter(letter) {
+  const rules = scriptOf(letter) === LATIN ? RULES[LATIN][CYRILLIC] : RULES[CYRILLIC][LATIN];
   const isUsed = ({ typed, trust, where }) =>
-    typed.length === 1 && !where && (trust === same || (trust === rare && typed !== "е"));
-  return combinations(
-    [...ending.replace("ь", "")].map((letter) =>
-      (rules.get(letter) ?? []).filter(isUsed).map(({ letters }) => letters)
+    typed === letter && !where && (trust === same || (trust === rare && typed !== "е"));
+  return (rules.get(letter[0]) ?? []).filter(isUsed).map(({ letters }) => letters);
+}
+
+/** An ending in the other script: Uzbek has one spelling there, and Russian several. */
+export const transliterations = (ending) =>
+  combinations(
+    (ending.match(/ch|ya|[^ь]/g) ?? []).map(
+      (letter) => (letterSpellings[letter] ??= spellingsOfLetter(letter))
     )
   );
-}

@@ -2,6 +2,8 @@ import { COLUMNS, isSettled, shortestMatch } from "./automaton.js";
 import { betterOf, NO_MATCH } from "./grades.js";
 import { isNumber } from "./words.js";
 
+// Few words are longer.
+const LONG_WORD = 10;
 const GROUP_END = "!";
 // A word goes on for as long as its characters are above this one.
 const LAST_SEPARATOR = GROUP_END.charCodeAt(0);
@@ -50,8 +52,7 @@ export function listGrader(machine) {
 }
 
 function byFirstLetter({ start }, gradeAt) {
-  const codes = new Set(start.members.flatMap(({ edges }) => edges.map(({ code }) => code)));
-  const openings = [...codes].map((code) => ` ${String.fromCharCode(code)}`);
+  const openings = start.named.map((code) => ` ${String.fromCharCode(code)}`);
   return (list) => {
     let best = NO_MATCH;
     for (let index = 0; index < openings.length; index++) {
@@ -65,12 +66,24 @@ function byFirstLetter({ start }, gradeAt) {
   };
 }
 
+/** Flags the pairs of letters that a match may start with, by the low seven bits of each. */
+function openingPairs({ start, follow }) {
+  const flags = new Uint8Array(128 * 128);
+  const flag = (first, { otherwise, named }) => {
+    const row = (first & 127) << 7;
+    if (otherwise) flags.fill(1, row, row + 128);
+    else for (let at = named.length - 1; at >= 0; at--) flags[row | (named[at] & 127)] = 1;
+  };
+  for (let first = 0; first < 128; first++) flag(first, start.otherwise);
+  for (const first of start.named) flag(first, follow(start, first));
+  return flags;
+}
+
 /** For a word that may have slipped in its first letter, so that any long enough word may match. */
 function byLength(machine, gradeAt) {
-  const shortest = shortestMatch(machine);
+  const shortest = shortestMatch(machine, LONG_WORD);
+  const pairs = openingPairs(machine);
   return (list) => {
-    const columns = COLUMNS;
-    const { next } = machine.start;
     let best = NO_MATCH;
     for (let at = list.indexOf(" ") + 1; at && at < list.length; at++) {
       const groupEnd = list.indexOf(GROUP_END, at);
@@ -78,9 +91,7 @@ function byLength(machine, gradeAt) {
       const stride = (space !== -1 && space < groupEnd ? space : groupEnd) - at + 1;
       if (stride <= shortest) break;
       for (; at < groupEnd; at += stride) {
-        // Two letters rule out most words, and cost less here than in a call.
-        const state = next[columns[list.charCodeAt(at)]];
-        if (state && state.next[columns[list.charCodeAt(at + 1)]] === false) continue;
+        if (!pairs[((list.charCodeAt(at) & 127) << 7) | (list.charCodeAt(at + 1) & 127)]) continue;
         const grade = gradeAt(list, at);
         if (grade) best = betterOf(best, grade);
       }

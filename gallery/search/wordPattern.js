@@ -31,6 +31,12 @@ const HALF_TYPED = [
   [OTHER_DIGRAPHS, effect({ clean: UNLIKELY })]
 ];
 
+/** One slip turns many a word of five letters into another: price and rice, шаҳар and сахар. */
+function slipInWhole(length) {
+  if (length > LONGER_WORD) return SLIPPED;
+  return length === LONGER_WORD ? UNLIKELY : GUESSED;
+}
+
 /** The less of a word there is to go by, the less a slip in it is worth. */
 function slipInPart(size, { guessedFrom, sureFrom }) {
   if (size >= sureFrom) return SLIPPED;
@@ -74,13 +80,12 @@ const withEndingSwapped = ({ size, set }) =>
 const placesIn = (word) => Array.from({ length: word.length + 1 }, () => node());
 
 /** The word as it sounds, written in one script. */
-function bySound({ word, size, stems }, script, steps) {
+function bySound({ word, size, stems, maySlip }, script, steps) {
   const typedIn = scriptOf(word);
   const places = placesIn(word);
   for (const step of steps) link(places[step.from], step.letters, places[step.to], step.effect);
 
-  // One slip turns many a word of five letters into another: price and rice, shahar and сахар.
-  const slipped = (script === typedIn ? word.length : size) > LONGER_WORD ? SLIPPED : UNLIKELY;
+  const slipped = slipInWhole(script === typedIn ? word.length : size);
   const last = places[word.length];
   const finished = node();
   link(last, "", finished);
@@ -96,9 +101,9 @@ function bySound({ word, size, stems }, script, steps) {
     else link(places[stem.length], "", endings, withEndingSwapped(stem));
   }
   if (typedIn === LATIN && script === CYRILLIC) addHalfTypedSounds(word, places);
-  if (size >= LONGER_WORD) {
+  if (maySlip) {
     addSlips({ word, script, steps, places, changedEnd: finished, droppedEnd: END });
-    if (slipped !== SLIPPED) addLikelySlips(steps, places);
+    if (slipped === UNLIKELY && size === LONGER_WORD) addLikelySlips(steps, places);
   }
   return places[0];
 }
@@ -143,7 +148,10 @@ function byLook({ word, size, stems }, wrongScript, steps) {
 export default function wordPattern(word) {
   // A word with a digit is a code, and is guessed at no more than a number is.
   const isCode = /\d/.test(word);
-  const typed = { word, size: isCode ? 0 : soundCount(word), stems: isCode ? [] : stemsOf(word) };
+  const size = soundCount(word);
+  const typed = isCode
+    ? { word, size: 0, stems: [], maySlip: false }
+    : { word, size, stems: stemsOf(word), maySlip: word.length >= LONGER_WORD && size >= 4 };
   const start = node();
   for (const script of [LATIN, CYRILLIC]) {
     const steps = spellingSteps(word, script, typed.size);

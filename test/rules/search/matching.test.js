@@ -150,7 +150,7 @@ test("words match in any order and from their start, never from their middle", (
 test("endings are allowed on the text and on the query", () => {
   findEachOther(
     "osh oshni oshga oshlar ошни oshi",
-    "uy uyga uydan уйда",
+    "uy uyga uydan уйда уйгача",
     "goʻsht goʻshti гўштни goshtdan",
     "kitob kitoblar kitobim kitoblarimizdan китобни",
     "olma olmasi olmani olmalar",
@@ -203,6 +203,7 @@ test("hyphens and broken words", () => {
     ["2024-yil", "2024 йил", "2024-yilda"],
     ["iphone15", "iPhone 15"],
     ["iphone 15", "iPhone15"],
+    ["ромашка", 'ООО"Ромашка"'],
     ["gmail", "ali@gmail.com"],
     ["plov", "«плов»", "'plov'", "#plov", "osh/plov", "osh_plov", "🍛плов"]
   );
@@ -223,7 +224,16 @@ test("one slip of any kind, anywhere in a longer word, is forgiven in both scrip
     const slips = [...slipsOf(latin, "b"), ...slipsOf(cyrillic, "б")];
     finds(...slips.map((slip) => [slip, latin, cyrillic]), [latin, ...slips], [cyrillic, ...slips]);
   }
-  finds(...words("payment payrnent", "говядена говядиной", "kitop kitoblar", "piza pizza"));
+  finds(
+    ...words(
+      "payment payrnent",
+      "говядена говядиной",
+      "kitop kitoblar",
+      "piza pizza",
+      "gurch guruch гуруч",
+      "yaxsho yaxshi яхши"
+    )
+  );
 });
 
 test("short words get no slip, and no word gets two", () => {
@@ -232,7 +242,7 @@ test("short words get no slip, and no word gets two", () => {
       "plov plot plav pov",
       "cat car cut",
       "борщ борт",
-      "borsh bosh борт",
+      "choy chop чоп",
       "мука рука",
       "plant planner",
       "telefon talafon",

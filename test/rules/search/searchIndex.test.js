@@ -39,6 +39,7 @@ test("far guesses are shown only while nothing better is found", () => {
   assert.deepEqual(searchIn(["rice", "prlce"], "price"), ["prlce", "rice"]);
   assert.deepEqual(searchIn(["price", "rice", "prlce"], "price"), ["price", "prlce"]);
   assert.deepEqual(searchIn(["shahar", "сахар"], "shahar"), ["shahar"]);
+  assert.deepEqual(searchIn(["борщ", "борт", "bosh"], "borsh"), ["борщ"]);
   assert.deepEqual(searchIn(["сок", "Сохранить"], "sok"), ["сок"]);
   assert.deepEqual(searchIn(["som", "something"], "soʻm"), ["som"]);
   assert.deepEqual(searchIn(["spaghetti"], "spaget"), ["spaghetti"]);
@@ -108,7 +109,7 @@ test("10,000 pasted characters are a valid query", () => {
   const receipt = "Toʻlov cheki\n12.03.2024\n14:35\n25 000\nPlov va choy uchun pul toʻlandi";
   const index = indexOf([receipt, "plov"]);
   assert.deepEqual(index.search(`${receipt.replaceAll("\n", " ")} `.repeat(140)), [0]);
-  for (const unit of ["a", "щ", "sh", "7", "7 ", "a-", "a1", "aб", "o'", "🍕", "(a+)+"]) {
+  for (const unit of ["a", "щ", "ь", "sh", "7", "7 ", "a-", "a1", "aб", "o'", "🍕", "(a+)+"]) {
     assert.deepEqual(index.search(unit.repeat(10000)), [], unit);
   }
 });
