@@ -1,5 +1,7 @@
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import colors from "../../constants/colors.js";
 import { useCollection } from "../../contexts/CollectionContext.js";
 import useFormat from "../../contexts/useFormat.js";
 import useLiveInFront from "../../contexts/useLiveInFront.js";
@@ -45,8 +47,17 @@ export default function ReadingNotice() {
       action={actions[situation]}
     >
       {isBusy && (
-        <ProgressBar value={total - unreadCount} total={total} label={t("reading.progress")} />
+        <ProgressBar
+          value={total - unreadCount}
+          total={total}
+          label={t("reading.progress")}
+          style={styles.progress}
+        />
       )}
     </Banner>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { backgroundColor: colors.card }
+});

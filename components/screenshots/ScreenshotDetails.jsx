@@ -36,7 +36,12 @@ export default function ScreenshotDetails({ id }) {
           label={t(`categories.${category}`)}
           onPress={() => chooseCategory([id])}
         />
-        <Button kind="text" label={t("changeCategory")} onPress={() => chooseCategory([id])} />
+        <Button
+          kind="text"
+          label={t("change")}
+          aria-label={t("changeCategory")}
+          onPress={() => chooseCategory([id])}
+        />
       </View>
       {pass === "unreadable" && (
         <Banner

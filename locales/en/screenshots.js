@@ -1,6 +1,7 @@
 export default {
   search: "Search by any word",
   category: "Category",
+  change: "Change",
   changeCategory: "Change category",
   movedTo: "Moved to {{category}}",
   signIn: "Sign in",

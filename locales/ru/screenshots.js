@@ -1,6 +1,7 @@
 export default {
   search: "Поиск по любому слову",
   category: "Категория",
+  change: "Сменить",
   changeCategory: "Сменить категорию",
   movedTo: "Перенесено в «{{category}}»",
   signIn: "Войти",

@@ -1,6 +1,7 @@
 export default {
   search: "Istalgan soʻz bilan qidiring",
   category: "Toifa",
+  change: "Almashtirish",
   changeCategory: "Toifani almashtirish",
   movedTo: "«{{category}}» toifasiga oʻtkazildi",
   signIn: "Kirish",
