@@ -1,6 +1,7 @@
 import { computed, signal } from "@preact/signals-core";
 import { PAGE_SIZE } from "../storage/table.js";
 import createCatalog from "./catalog.js";
+import createRemoval from "./removal.js";
 import createScanner, { grantsAccess } from "./scanner.js";
 import createSizes from "./sizes.js";
 
@@ -30,6 +31,7 @@ export default function createLibrary(context) {
   return {
     ...catalog.forFeatures,
     ...scanner.forFeatures,
+    ...createRemoval(context),
     isLoaded,
     hasAccess: computed(() => grantsAccess(scanner.forFeatures.access.value)),
     photos: () => photos.timeline(ALL),
