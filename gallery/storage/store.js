@@ -40,12 +40,21 @@ export default function createStore(database, clock) {
 
   const announce = (changedIds) => listeners.forEach((listener) => listener(changedIds));
 
-  async function loadPages(pages) {
+  function planLoad(pages, lengthOf) {
     const wanted = pages.filter((page) => !loadedPages.has(page));
-    const plans = tables.map((table) => [table, table.planLoad(wanted, lengths[table.name] ?? 0)]);
-    const stored = await readRows(plans.flatMap(([, plan]) => plan.keys));
-    wanted.forEach((page) => loadedPages.add(page));
-    batch(() => announce(new Map(plans.map(([table, plan]) => [table, plan.apply(stored)]))));
+    const plans = tables.map((table) => [table, table.planLoad(wanted, lengthOf(table))]);
+    return {
+      keys: plans.flatMap(([, plan]) => plan.keys),
+      apply(stored) {
+        wanted.forEach((page) => loadedPages.add(page));
+        batch(() => announce(new Map(plans.map(([table, plan]) => [table, plan.apply(stored)]))));
+      }
+    };
+  }
+
+  async function loadPages(pages) {
+    const plan = planLoad(pages, store.lengthOf);
+    plan.apply(await readRows(plan.keys));
   }
 
   async function loadEveryPage() {
@@ -101,10 +110,12 @@ export default function createStore(database, clock) {
     onChange: (listener) => void listeners.push(listener),
 
     async open() {
-      const manifest = (await readRows([MANIFEST]))[MANIFEST] ?? { format: FORMAT, lengths: {} };
+      const firstPage = planLoad([0], () => PAGE_SIZE);
+      const stored = await readRows([MANIFEST, ...firstPage.keys]);
+      const manifest = stored[MANIFEST] ?? { format: FORMAT, lengths: {} };
       if (manifest.format > FORMAT) throw new SandiqError("newer_format");
       lengths = manifest.lengths;
-      await store.loadPages([0]);
+      firstPage.apply(stored);
     },
 
     loadPages: (pages) => inTurn(loadPages, pages),
