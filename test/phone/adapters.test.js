@@ -1,5 +1,6 @@
 // The libraries' habits that the adapters absorb, and that so never show through the contract.
 import { afterEach, beforeEach, expect, jest, test } from "@jest/globals";
+import { createHash } from "node:crypto";
 import { DAY } from "../../constants/time.js";
 import createSimulatedPhone from "../../dev/standIns/simulatedPhone.js";
 import { FIRST_PAGE, bytesOf, jpeg, rejectsWith } from "./contract/helpers.js";
@@ -123,6 +124,16 @@ test("keychain items stay on this phone, and a silent failure to delete one show
   ]);
   jest.spyOn(store, "deleteValueWithKeyAsync").mockResolvedValueOnce();
   await rejectsWith("save_failed", services.keychain.remove("key"));
+});
+
+test("sign-in goes to the build's server and comes back to the app, with PKCE", async () => {
+  const { url, verifier } = await services.signIn.begin("uz");
+  const { origin, searchParams } = new URL(url);
+  expect(origin).toBe(process.env.EXPO_PUBLIC_SERVER_URL);
+  expect(Object.fromEntries(searchParams)).toMatchObject({
+    redirect_uri: "sandiq://signed-in",
+    code_challenge: createHash("sha256").update(verifier).digest("base64url")
+  });
 });
 
 test("haptics never reject", async () => {

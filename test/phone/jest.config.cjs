@@ -19,7 +19,7 @@ function project(platform) {
         {
           ...babelOptions,
           presets: ["babel-preset-expo"],
-          plugins: [require.resolve("./requireContext.cjs")]
+          plugins: [require.resolve("./babelRequireContext.cjs")]
         }
       ]
     },
