@@ -35,7 +35,7 @@ async function onPort(name, fallback, start) {
       throw new Error(`Port ${port} is in use: stop what is using it, or set ${name} to another.`);
     }
     if (["EADDRNOTAVAIL", "ENOTFOUND"].includes(error.code)) {
-      throw new Error(`HOST must be an address of this computer, or 0.0.0.0 for all of them.`);
+      throw new Error("HOST must be an address of this computer, or 0.0.0.0 for all of them.");
     }
     throw error;
   });
@@ -54,9 +54,9 @@ function addressForPhone(host, server) {
 async function start() {
   const host = setting("HOST");
   const databaseUrl = await ensureDatabase(setting("DEV_DATABASE") ?? "sandiq_dev");
-  const library = await chooseLibrary();
   const metro = await startMetro();
   metro.stopped.catch(fail);
+  const library = await chooseLibrary();
   const site = await onPort("APP_PORT", 8090, (port) =>
     startSite({ port, library, metroUrl: metro.url })
   );
@@ -78,10 +78,13 @@ async function start() {
 Sandiq is ready. Open ${site.url}
 
   Controls and inbox alone  ${site.url}/dev/controls
-  ${host ? `For a phone               EXPO_PUBLIC_SERVER_URL=${addressForPhone(host, server)}` : `Server                    ${server.url}`}
+  Server                    ${server.url}
 
-Sign in with any mail address or mobile number. The code shows here and in the inbox.
-Ctrl-C stops everything.`);
+Sign in with any mail address or mobile number: the code shows here too. Ctrl-C stops everything.`);
+  if (host)
+    console.log(`
+For a development build on a phone:
+EXPO_PUBLIC_SERVER_URL=${addressForPhone(host, server)}`);
 }
 
 function fail(error) {

@@ -1,17 +1,16 @@
 import { stat } from "node:fs/promises";
-import { tmpdir } from "node:os";
 import path from "node:path";
 import buildOnce from "../buildOnce.js";
 import { SAMPLES, SPARE_SCREENSHOTS } from "../samples/catalog.js";
 
 export const SAMPLES_PATH = "/dev/samples";
+const CACHE = path.resolve(import.meta.dirname, "../../node_modules/.cache/sandiq/samples");
 
 let loading;
 
 async function drawAndList() {
-  const folder = await buildOnce(
-    { prefix: path.join(tmpdir(), "sandiq-samples"), sources: ["dev/samples"] },
-    async (output) => (await import("../samples/draw.js")).drawAll(output)
+  const folder = await buildOnce({ prefix: CACHE, sources: ["dev/samples"] }, async (output) =>
+    (await import("../samples/draw.js")).drawAll(output)
   );
   const version = path.basename(folder).slice(-6);
   const describe = async ({ file, drawing, ...sample }) => ({
@@ -26,7 +25,7 @@ async function drawAndList() {
   };
 }
 
-/** The sample pictures, drawn on first use and kept in the system's temporary folder. */
+/** The sample pictures, drawn on first use and kept until their code changes. */
 export const loadSamples = () => (loading ??= drawAndList());
 
 export const sampleLibrary = async () => ({

@@ -7,7 +7,7 @@ import runExpo from "../../../dev/runExpo.js";
 const EXPORTS = path.resolve(import.meta.dirname, "../../../dev/dist");
 const KEPT_FOR = 20 * MINUTE;
 
-const FLAGS = { plain: ["--no-minify"], minified: [], development: ["--dev", "--no-minify"] };
+const FLAGS = { plain: ["--no-minify"], minified: [] };
 
 const SOURCES = [
   ..."App.js app assets components constants contexts device gallery locales utils".split(" "),
@@ -27,7 +27,7 @@ async function removeOldExports() {
 }
 
 /** Exports the browser entry, unless no source has changed since, and returns the folder. */
-export default function exportApp(build = process.env.FLOWS_BUILD ?? "plain") {
+export default function exportApp(build = "plain") {
   return buildOnce({ prefix: path.join(EXPORTS, build), sources: SOURCES }, async (output) => {
     await removeOldExports();
     await runExpo(["export", "--platform", "web", "--output-dir", output, ...FLAGS[build]])
