@@ -11,7 +11,14 @@ export default function BandButton({ icon, label, style, ...rest }) {
     <Touchable style={[styles.target, style]} {...rest}>
       <View style={styles.face}>
         {icon && <Icon name={icon} size={20} color="accent" />}
-        <Text variant="small" strong numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="small"
+          strong
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
@@ -21,6 +28,7 @@ export default function BandButton({ icon, label, style, ...rest }) {
 
 const styles = StyleSheet.create({
   target: { height: size.touch, paddingVertical: space.hair },
+  label: { flexShrink: 1 },
   face: {
     flex: 1,
     flexDirection: "row",

@@ -42,7 +42,7 @@ export default function PhotoPager({
   const [page, setPage] = useState(0);
   const position = useSharedValue(0);
   const pull = useSharedValue(0);
-  const zoom = useZoom({ width, height }, id);
+  const zoom = useZoom({ width, height, barHeight: Math.max(topBar, bottomBar) }, id);
   const top = useDerivedValue(() => withTiming(topBar));
   const bottom = useDerivedValue(() => withTiming(bottomBar));
   const bars = useDerivedValue(() => ({ top: top.get(), bottom: bottom.get() }));
@@ -58,7 +58,7 @@ export default function PhotoPager({
   const gesture = usePagerGesture({ zoom, position, pull, stride, first, last, handlers });
   const slid = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * stride }] }));
   const isZoomed = zoom.zoomedId === id;
-  const toggleZoom = () => scheduleOnUI(zoom.toggle, { x: width / 2, y: 0 });
+  const toggleZoom = () => scheduleOnUI(zoom.toggle);
 
   function drawPage(step) {
     if (page + step < first || page + step > last) return null;

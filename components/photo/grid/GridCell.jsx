@@ -1,9 +1,8 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import colors from "../../../constants/colors.js";
 import { radius, space } from "../../../constants/layout.js";
 import useLive from "../../../contexts/useLive.js";
-import Touchable from "../../common/Touchable.jsx";
 import SelectionMark from "../SelectionMark.jsx";
 import Thumbnail from "../Thumbnail.jsx";
 import { LONG_PRESS } from "./SweepArea.jsx";
@@ -20,24 +19,28 @@ function GridCell({ id, left, top, width, height, shared }) {
     };
   }, [id, selection, photoOf, labelOf, describe]);
   const isSelecting = selection?.isActive;
+  const role = isSelecting ? "checkbox" : "button";
 
+  // The control lies over the picture, so that a change of role leaves the picture mounted.
   return (
-    <Touchable
-      testID="photo"
-      role={isSelecting ? "checkbox" : "button"}
-      aria-checked={isSelecting ? isSelected : undefined}
-      aria-label={label}
-      delayLongPress={LONG_PRESS}
-      onPress={() => (isSelecting ? selection.toggle(id) : open(id))}
-      onLongPress={selection && (() => selection.add(id))}
-      style={[styles.cell, { left, top, width, height }]}
-    >
-      <View style={[styles.picture, isSelected && styles.selected]}>
+    <View testID="cell" style={[styles.cell, { left, top, width, height }]}>
+      <View aria-hidden style={[styles.picture, isSelected && styles.selected]}>
         {Picture ? <Picture key={id} id={id} /> : <Thumbnail uri={uri} fromTop={isScreenshot} />}
         {Overlay && <Overlay id={id} />}
       </View>
+      <Pressable
+        key={role}
+        testID="photo"
+        role={role}
+        aria-checked={isSelecting ? isSelected : undefined}
+        aria-label={label}
+        delayLongPress={LONG_PRESS}
+        onPress={() => (isSelecting ? selection.toggle(id) : open(id))}
+        onLongPress={selection && (() => selection.add(id))}
+        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+      />
       {isSelecting && <SelectionMark isOnPicture isSelected={isSelected} style={styles.mark} />}
-    </Touchable>
+    </View>
   );
 }
 
@@ -45,7 +48,8 @@ export default memo(GridCell);
 
 const styles = StyleSheet.create({
   cell: { position: "absolute", backgroundColor: colors.blush },
-  picture: { flex: 1, overflow: "hidden", pointerEvents: "none" },
+  picture: { flex: 1, overflow: "hidden" },
   selected: { borderRadius: radius.field, transform: [{ scale: 0.84 }] },
+  pressed: { opacity: 0.4, backgroundColor: colors.page },
   mark: { position: "absolute", top: space.xs, right: space.xs }
 });

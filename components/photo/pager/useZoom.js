@@ -12,8 +12,11 @@ const SETTLE = { duration: 220 };
 const SMALLEST_PINCH = 0.6;
 const ZOOMED = 1.01;
 
-/** The zoom of photo `id`, as worklets for the gestures. Points are from the frame's top left. */
-export default function useZoom({ width, height }, id) {
+/**
+ * The zoom of photo `id`, as worklets for the gestures. Points are from the frame's top left. A
+ * zoomed picture's ends can be drawn out from under bars of `barHeight`.
+ */
+export default function useZoom({ width, height, barHeight }, id) {
   const picture = useSharedValue({ width, height, close: 1, deepest: 1 });
   // The photo that the values are for. A page that is leaving keeps them until it has gone.
   const owner = useSharedValue(null);
@@ -42,9 +45,10 @@ export default function useZoom({ width, height }, id) {
 
   const roomAt = (level) => {
     "worklet";
+    const clearHeight = level > ZOOMED ? height - 2 * barHeight : height;
     return {
       x: Math.max(0, picture.get().width * level - width) / 2,
-      y: Math.max(0, picture.get().height * level - height) / 2
+      y: Math.max(0, picture.get().height * level - clearHeight) / 2
     };
   };
 
@@ -86,10 +90,15 @@ export default function useZoom({ width, height }, id) {
     zoomedId,
     isZoomed,
 
+    /** With no point, a long screenshot opens at its first line, and any other photo at its middle. */
     toggle: (point) => {
       "worklet";
       claim();
-      settle(point, isZoomed() ? 1 : picture.get().close);
+      const isLong = picture.get().width * picture.get().close <= width + 1;
+      settle(
+        point ?? { x: width / 2, y: isLong ? -height : height / 2 },
+        isZoomed() ? 1 : picture.get().close
+      );
     },
 
     pinch: (from, to, growth) => {
