@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
 import { useGallery } from "../../contexts/GalleryContext.js";
 import useAction from "../../contexts/useAction.js";
 import useAndroidBack from "../../contexts/useAndroidBack.js";
@@ -36,7 +37,9 @@ export default function WelcomeScreen() {
 
   return (
     <Page header={<LanguageBar action={skip} />} footer={footer}>
-      <DeletionStatus inset />
+      <ScrollView style={styles.status}>
+        <DeletionStatus inset />
+      </ScrollView>
       <Pager index={index} onIndexChange={setIndex}>
         {PANELS.map(([name, Art]) => (
           <Poster
@@ -50,3 +53,7 @@ export default function WelcomeScreen() {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { flexGrow: 0, maxHeight: "50%" }
+});

@@ -5,6 +5,7 @@ export default {
   disk_full: "The phone is out of space. Free some and try again.",
   file_unreadable: "A file could not be read. Try again.",
   newer_format: "Your data was saved by a newer Sandiq. Update the app to open it.",
+  no_access: "Sandiq has no access to your photos. Allow it in your phone’s settings.",
   phone_failed: "The phone could not do that. Try again.",
   photo_unreadable: "This photo could not be read.",
   rate_limited: "Too many requests. Wait a little and try again.",

@@ -137,6 +137,11 @@ export default {
         }
       },
       vault: {
+        forgotPin: {
+          question: "What if I forget my PIN?",
+          answer:
+            "Your recovery code lets you set a new one, so keep it somewhere safe. Even we cannot reset the PIN for you."
+        },
         newPhone: {
           question: "Will the vault move to a new phone?",
           answer:

@@ -5,6 +5,7 @@ export default {
   disk_full: "Telefonda joy qolmadi. Biroz joy boʻshatib, qayta urinib koʻring.",
   file_unreadable: "Faylni oʻqib boʻlmadi. Qayta urinib koʻring.",
   newer_format: "Maʼlumotlar Sandiqning yangiroq versiyasida saqlangan. Ilovani yangilang.",
+  no_access: "Sandiqda suratlarga ruxsat yoʻq. Telefon sozlamalarida ruxsat bering.",
   phone_failed: "Telefon buni bajara olmadi. Qayta urinib koʻring.",
   photo_unreadable: "Bu suratni oʻqib boʻlmadi.",
   rate_limited: "Soʻrovlar koʻpayib ketdi. Biroz kutib, qayta urinib koʻring.",

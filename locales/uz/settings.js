@@ -137,6 +137,11 @@ export default {
         }
       },
       vault: {
+        forgotPin: {
+          question: "PIN-kodni unutsam nima boʻladi?",
+          answer:
+            "Tiklash kodi bilan yangisini oʻrnatasiz, shuning uchun uni ishonchli joyda saqlang. PIN-kodni sizning oʻrningizga hech kim, hatto biz ham tiklay olmaymiz."
+        },
         newPhone: {
           question: "Seyf yangi telefonga koʻchadimi?",
           answer:
