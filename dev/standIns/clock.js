@@ -12,6 +12,8 @@ export default function createClock({ memory, settle }, { now: start, runningClo
   const realTicks = () => (runningClock ? performance.now() : 0);
   const firstDate = start ?? (runningClock ? Date.now() : AN_ORDINARY_DAY);
   const dateOffset = memory.setting("dateOffset", toTime(firstDate) - realDate());
+  // Saved at once, or a reload would start again from the first date.
+  dateOffset.set(dateOffset.get());
   const moves = createListeners();
   const timers = new Map();
   let skipped = 0;
@@ -77,6 +79,7 @@ export default function createClock({ memory, settle }, { now: start, runningClo
         await settle();
       }
       skip(left);
+      await memory.save();
     }
   };
 
