@@ -93,6 +93,7 @@ test("the Viewer", async (t) => {
       await removeOutside("IMG_2.jpg");
       await becomes(async () => (await cellsInView(page)).length, 4);
 
+      await app.phone(({ saved }) => saved());
       await page.goto(link);
       await titled(page, "Photo no longer available.");
       assert.equal(await pager.count(), 0);

@@ -6,7 +6,7 @@ import Animated, { useScrollOffset } from "react-native-reanimated";
 import { useGallery } from "../../../contexts/GalleryContext.js";
 import useSignal from "../../../contexts/useSignal.js";
 import Sheet from "../../common/Sheet.jsx";
-import GridCell from "./GridCell.jsx";
+import GridRows from "./GridRows.jsx";
 import MonthHeading from "./MonthHeading.jsx";
 import MonthJump from "./MonthJump.jsx";
 import Pinned from "./Pinned.jsx";
@@ -16,14 +16,14 @@ import useGridWindow from "./useGridWindow.js";
 
 const SCREENS_FOR_HANDLE = 3;
 
-/** Draws the rows of a layout that are near the screen, and the ways to move through it. */
+/** A grid's scroll view, and the ways to move through it. */
 export default function GridScroller({ wanted, cellProps, onOpen, hidesRows, children }) {
   const { t } = useTranslation("library");
   const { presence } = useGallery();
   const { gridWindow, scrollRef, moveTo, reveal } = useGridWindow(wanted);
-  const { layout, slots, sections } = useSignal(gridWindow.drawn);
+  const layout = useSignal(gridWindow.layout);
   const topSection = useSignal(gridWindow.topSection);
-  const isPinned = useSignal(gridWindow.isPastFirstHeading) && sections.length > 0;
+  const isPinned = useSignal(gridWindow.isPastFirstHeading) && Boolean(layout.list.months);
   const offset = useScrollOffset(scrollRef);
   const [isHeld, setIsHeld] = useState(false);
   const [jump, setJump] = useState(null);
@@ -41,7 +41,6 @@ export default function GridScroller({ wanted, cellProps, onOpen, hidesRows, chi
   const onChooseMonth = useCallback((from) => setJump({ from, isOpen: true }), []);
   const closeJump = () => setJump({ ...jump, isOpen: false });
   const heading = { selection, onChooseMonth };
-  const cell = { width: layout.cellWidth, height: layout.cellHeight, shared };
 
   function onScroll({ nativeEvent }) {
     presence.noteGesture();
@@ -68,12 +67,12 @@ export default function GridScroller({ wanted, cellProps, onOpen, hidesRows, chi
         >
           <View style={{ height: layout.contentHeight, opacity: hidesRows ? 0 : 1 }}>
             {children}
-            {sections
-              .filter((section) => !isPinned || section !== topSection)
-              .map(({ month, top }) => (
-                <MonthHeading key={month.key} month={month} top={top} {...heading} />
-              ))}
-            {slots.map((place, slot) => place && <GridCell key={slot} {...place} {...cell} />)}
+            <GridRows
+              gridWindow={gridWindow}
+              pinnedSection={isPinned && topSection}
+              headingProps={heading}
+              shared={shared}
+            />
           </View>
         </Animated.ScrollView>
       </SweepArea>

@@ -21,6 +21,7 @@ export const cellsInView = (page) =>
     .filter({ visible: true })
     .evaluateAll((cells) =>
       cells
+        .filter((cell) => cell.isConnected)
         .map((cell) => {
           const frame = cell.closest("[data-testid=grid]").getBoundingClientRect();
           const { x, y, bottom } = cell.getBoundingClientRect();
