@@ -32,6 +32,14 @@ export default function createCamera(random) {
     return part.length < 70 ? text : part.trim();
   }
 
+  // Real texts have more words that the vocabulary lacks than samples by its own writer do.
+  function obscure(text) {
+    const share = pick([0, 0, 0.1, 0.25, 0.5]);
+    const backwards = (word) =>
+      word[0] + [...word.slice(1, -2)].reverse().join("") + word.slice(-2);
+    return text.replace(/\p{L}{5,}/gu, (word) => (chance(share) ? backwards(word) : word));
+  }
+
   function wrap(text) {
     const line = new RegExp(`(?=.{${between(24, 52)}})(.{12,${between(24, 46)}}) `, "g");
     return text.replace(line, "$1\n");
@@ -63,7 +71,7 @@ export default function createCamera(random) {
 
   function misread(text) {
     const slipShare = pick([0, 0.005, 0.02, 0.05]);
-    const iconShare = pick([0, 0.05, 0.15, 0.3]);
+    const iconShare = pick([0, 0.03, 0.08, 0.2]);
     const icon = (gap) => (chance(iconShare) ? pick(ICONS) + gap : "");
     return text
       .replace(/./g, (letter) =>
@@ -79,12 +87,13 @@ export default function createCamera(random) {
   return function capture(row, { onScreen }) {
     let { text } = row;
     if (chance(0.6)) text = crop(text, row);
+    if (row.isWritten) text = obscure(text);
     if (row.lang === "uz" && chance(0.3)) text = toUzbekCyrillic(text);
     if (chance(0.03)) text = pick([text.toUpperCase(), text.toLowerCase()]);
     if (row.category === "chats" && !row.isScreen && chance(onScreen ? 0.85 : 0.15)) {
       text = asMessages(text);
     }
-    if (!onScreen) return chance(0.1) ? text.replaceAll("\n", " ") : text;
+    if (!onScreen) return chance(0.04) ? text.replaceAll("\n", " ") : text;
 
     text = wrap(text);
     if (!row.isScreen && chance(0.75)) text = frame(text, row);

@@ -18,13 +18,24 @@ export default function makeExamples(design, texts, random) {
   const describe = createDescriber(design);
   const capture = createCamera(random);
 
+  // Written prose is short, and length alone must not tell a category.
+  function lengthened(row, rows) {
+    if (!row.isWritten || row.isScreen) return row;
+    const more = Array.from(
+      { length: random.pick(row.category === "quotes" ? [0, 0, 0, 0, 1] : [0, 0, 1, 2, 4]) },
+      () => random.pick(rows).text
+    );
+    const gap = ["chats", "quotes"].includes(row.category) ? "\n" : random.pick([" ", "\n"]);
+    return { ...row, text: [row.text, ...more].join(gap) };
+  }
+
   function draw(rows, count) {
     const order = random.shuffled(rows);
     return Array.from({ length: count }, (_, at) => {
-      const row = order[at % order.length];
+      const row = lengthened(order[at % order.length], rows);
       const text = capture(row, { onScreen: random.chance(row.isScreen ? 0.85 : 0.45) });
       const label = design.categories.indexOf(row.category);
-      return { ...describe(maskText(text)), label, source: row.source };
+      return { ...describe(maskText(text)), label };
     });
   }
 

@@ -3,8 +3,6 @@ import { sharedData } from "../../test/support/sharedData.js";
 import { readTextLines } from "../try/readTextLines.js";
 import { readFolder, withLineBreaks } from "./readSections.js";
 
-export const MODEL_WRITTEN = "model-written";
-
 /** The public texts, as `{ text, category, lang, source }`. */
 export async function readPublicTexts() {
   const files = readdirSync(sharedData("texts")).sort();
@@ -19,7 +17,8 @@ export const readWrittenTexts = () =>
       text: withLineBreaks(line),
       category: name,
       lang,
-      source: `${MODEL_WRITTEN} ${kind}`,
+      source: `model-written ${kind}`,
+      isWritten: true,
       isScreen: kind === "screens"
     }))
   );

@@ -11,7 +11,9 @@ const STEMMING = {
   ru: [
     [/^(.{3,})(?:овать|евать)(?:ся)?$/, "verb-ova"],
     [/^(.{3,})[аяеиыу]ть(?:ся)?$/, "verb"],
-    [/^(.{3,}?)(?:ый|ий|ой|ая|ое|ые|ие|ия|[аяоеыиьй])?$/, "noun"]
+    [/^(.{3,})(?:ый|ий|ая|ое|ые|ие|(?<!гер|кр)ой)$/, "adjective"],
+    [/^(.{3,}?)(?:ия|[аяоеыиьй])$/, "noun"],
+    [/^(.{3,})$/, "masculine"]
   ],
   uz: [
     [/^(.{2,})moq$/, "verb"],
@@ -25,14 +27,16 @@ function fold(text) {
   return words.map(({ start, end }) => letters.toString("latin1", start, end)).join("");
 }
 
+// The letter before keeps an ending's "е" from being spelt as it is at a word's start.
+const foldEnding = (ending) => fold(`b${ending}`).slice(1);
+
 /** "a b + c -" is every ending made of one part from each side, where "-" is no part. */
 const expandEndings = (line) =>
   line
     .split(" + ")
     .map((parts) => parts.split(" ").map((part) => part.replace("-", "")))
     .reduce((heads, tails) => heads.flatMap((head) => tails.map((tail) => head + tail)))
-    // The letter before keeps an ending's "е" from being spelt as it is at a word's start.
-    .map((ending) => fold(`b${ending}`).slice(1));
+    .map(foldEnding);
 
 function readParadigms() {
   const inflected = readSections("endings.txt").map(({ heading: [language, name], lines }) => ({
@@ -55,6 +59,12 @@ function stemOf(word, language, isExact) {
   return [rule[0].exec(word)[1], language, rule[1]];
 }
 
+/** On a Russian keyboard "oʻ" is typed as "у". Short words spelt so would be other words. */
+function spellingsOf(term) {
+  const spellings = term.length > 5 ? [term, term.replaceAll("o'", "u")] : [term];
+  return spellings.map((spelling) => spelling.replaceAll("'", ""));
+}
+
 /** Compiles vocabulary/ into the topics, paradigms and terms that the model carries. */
 export default function readVocabulary() {
   const paradigms = readParadigms();
@@ -65,15 +75,18 @@ export default function readVocabulary() {
   };
 
   const sections = readFolder("vocabulary");
-  const terms = sections.flatMap(({ heading, lines }, topic) =>
-    lines.flatMap((line) => {
-      const [language, list] = line.toLowerCase().replaceAll("'", "").split(": ");
-      const isExact = heading.includes("exact");
-      const compileTerm = (term) =>
-        term.split(/[ -]/).map((word) => compileWord(word, language, isExact));
-      return list.split(", ").map((term) => [topic, ...compileTerm(term)]);
-    })
-  );
+  const terms = [];
+  const forms = [];
+  sections.forEach(({ heading, lines }, topic) => {
+    for (const line of lines) {
+      const [language, list] = line.toLowerCase().split(": ");
+      const compile = (word) => compileWord(word, language, heading.includes("exact"));
+      for (const term of list.split(", ")) {
+        if (term.startsWith("*")) forms.push([topic, language, foldEnding(term.slice(1))]);
+        else terms.push(...spellingsOf(term).map((it) => [topic, ...it.split(" ").map(compile)]));
+      }
+    }
+  });
   return {
     topics: sections.map(({ name, heading: [topic, weight] }) => ({
       category: name,
@@ -81,6 +94,7 @@ export default function readVocabulary() {
       weight: Number(weight)
     })),
     paradigms,
+    forms,
     terms: [...new Map(terms.map((term) => [String(term), term])).values()]
   };
 }

@@ -30,7 +30,9 @@ const QUANTITY = new RegExp(
 const PASSPORT_SERIES = /(?<!\p{L})\p{Lu}{2}(?=[\s№:-]{1,3}(?:#\s?){6})/gu;
 const IBAN_LETTERS = /(?<=####[\s-])(?:[a-z]{4}[\s-]){1,5}(?=#)/gi;
 
-const CODE_NAME = /code|\bkod|код|\bpin\b|\botp\b|password|parol|парол/i;
+// Receipts and shops are full of codes that are no secret.
+const CODE_NAME =
+  /(?<!(?:qr|bar|zip|post|sort|promo|shtrix|промо|штрих)[ -]?)(?:code|\bkod|код)|\bpin\b|\botp\b|password|parol|парол/i;
 const CODE_NAME_REACH = 80;
 const CODE_OF_LETTERS = /\b[A-Za-z][a-z]{0,15}[A-Z][A-Za-z_]{1,15}\b/g;
 const NAMED_SECRET = /((?:code|\bkod|код|password|parol|парол)[^\s:]{0,8} ?:\s{0,3})(\S+)/gi;

@@ -1,7 +1,12 @@
 // The two judges are trained apart and err apart, so their scores are added.
-const WORDS_SAY = 0.2;
-const NETWORK_SAY = 0.8;
-const SURE_ENOUGH = 0.35;
+const WORDS_SAY = 0.35;
+const NETWORK_SAY = 0.65;
+const SURE_ENOUGH = 0.38;
+// Fewer than this is a number or a short word, which says nothing.
+const FEWEST_BUCKETS = 4;
+
+/** Word weights take a byte each, and count in these steps. */
+export const WORD_WEIGHT_STEP = 1 / 32;
 
 /** Adds row `row` of a matrix whose rows are as long as `sums`, times `factor`. */
 function addRow(sums, matrix, row, factor) {
@@ -11,7 +16,7 @@ function addRow(sums, matrix, row, factor) {
 
 /** A dense layer. The matrix has a row for each input, then a row of biases. */
 function applyLayer(matrix, inputs) {
-  const sums = new Array(matrix.length / (inputs.length + 1)).fill(0);
+  const sums = new Float64Array(matrix.length / (inputs.length + 1));
   addRow(sums, matrix, inputs.length, 1);
   for (let row = 0; row < inputs.length; row++) {
     if (inputs[row] !== 0) addRow(sums, matrix, row, inputs[row]);
@@ -22,8 +27,8 @@ function applyLayer(matrix, inputs) {
 export const bucketValue = (buckets) => 1 / Math.sqrt(buckets.length + 10);
 
 export function scoreWords({ categories, wordWeights }, buckets) {
-  const scores = new Array(categories.length).fill(0);
-  const value = bucketValue(buckets);
+  const scores = new Float64Array(categories.length);
+  const value = bucketValue(buckets) * WORD_WEIGHT_STEP;
   for (let i = 0; i < buckets.length; i++) addRow(scores, wordWeights, buckets[i], value);
   return scores;
 }
@@ -41,6 +46,7 @@ export function softmax(scores) {
 }
 
 export function classify(model, { buckets, measures }) {
+  if (buckets.length < FEWEST_BUCKETS) return "other";
   const byWords = scoreWords(model, buckets);
   const byNetwork = runNetwork(model, measures).scores;
   const chances = softmax(

@@ -4,6 +4,7 @@ const LINE_PATTERNS = Object.values({
   exclamation: /![^\nwWUI]{0,12}\n/g,
   statement: /[wW]\.\n/g,
   wholeSentence: /^-?[WI][^\n]{0,24}[.?!]$/gm,
+  addressed: /^-?[WI][wW]?[,!]/gm,
   continued: /^w/gm,
   oneWord: /^[WU]$/gm,
   label: /^[WU][wWU]{1,2}$/gm,
@@ -15,6 +16,8 @@ const LINE_PATTERNS = Object.values({
   endsWithAmount: /[wW][-:]?#{1,4}w[.w]{0,3}$/gm,
   endsWithSum: /#(?:[.,]##|[ ,]###)[$wU]?$/gm,
   endsWithTime: /#:##[^\n]{0,3}$/gm,
+  onlyYear: /^####$/gm,
+  listItem: /;$/gm,
   wordless: /^[^wWU\n]+$/gm
 });
 
@@ -74,7 +77,7 @@ export default function measureLayout({ shape, words }) {
   const addCounts = (patterns, outOf) => {
     for (const pattern of patterns) {
       const matches = count(pattern, shape);
-      measures.push(Math.log1p(matches) / 2, Math.sqrt(matches / (outOf + 1)));
+      measures.push(matches && Math.log1p(matches) / 2, Math.sqrt(matches / (outOf + 1)));
     }
   };
   addCounts(LINE_PATTERNS, lines);

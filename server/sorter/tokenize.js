@@ -1,6 +1,6 @@
 const IN_LATIN = Object.fromEntries(
   (
-    "аa бb вv гg дd еe ёyo жj зz иi йy кk лl мm нn оo пp рr сs тt уu фf хh цts чch шsh щsh ъ ыi ь " +
+    "аa бb вv гg дd еe ёyo жj зz иi йy кk лl мm нn оo пp рr сs тt уu фf хh цts чch шsh щsh ъ ыy ь " +
     "эe юyu яya ўo қk ғg ҳh іi"
   )
     .split(" ")
@@ -38,7 +38,6 @@ function describeUnit(unit) {
   };
 }
 
-const units = new Array(0x10000).fill(null);
 const [SPACE, NEWLINE, DIGIT, APOSTROPHE, Y] = Buffer.from(" \n#'y");
 const [LOWER, CAPITALISED, UPPER, INITIAL] = Buffer.from("wWUI");
 
@@ -48,12 +47,19 @@ function shapeOfWord(capitals, length) {
   return length === 1 ? INITIAL : UPPER;
 }
 
+const units = new Array(0x10000).fill(null);
+
+/** Every text is read as ending with a line break. */
+function unitAt(text, index) {
+  const code = index < text.length ? text.charCodeAt(index) : NEWLINE;
+  return (units[code] ??= describeUnit(String.fromCharCode(code)));
+}
+
 /**
  * Folds both scripts into one lower-case Latin spelling with no apostrophes, so that "goʻsht" and
  * "гўшт" are one word.
  *
- * - `words` point into `letters`. A run of digits, masked or not, is the word "#". `before` and
- *   `after` are the codes of the marks beside a word, or 0.
+ * - `words` point into `letters`. A run of digits, masked or not, is the word "#".
  * - `shape` is the text with a letter for each word (w, W, U or I, by its capitals), "#" for each
  *   digit, "E" for an emoji, and spaces only between digits: "Narxi: 45 000 soʻm" is "W:## ###w".
  */
@@ -63,24 +69,18 @@ export default function tokenize(text) {
   const words = [];
   let letterCount = 0;
   let shapeLength = 0;
-  let before = NEWLINE;
-  let at = 0;
 
-  const unitAt = (index) => {
-    const code = index < text.length ? text.charCodeAt(index) : NEWLINE;
-    return (units[code] ??= describeUnit(String.fromCharCode(code)));
-  };
-
-  while (at <= text.length) {
-    let unit = unitAt(at);
+  for (let at = 0; at <= text.length;) {
+    let unit = unitAt(text, at);
     const start = letterCount;
-    let cyrillic = 0;
-    let length = 0;
+    const previous = shapeLength ? shape[shapeLength - 1] : NEWLINE;
 
     if (unit.letters) {
+      let length = 0;
       let capitals = 0;
+      let cyrillic = 0;
       if (unit.startsWithY) letters[letterCount++] = Y;
-      for (; unit.letters || unit.mark === APOSTROPHE; unit = unitAt(++at)) {
+      for (; unit.letters || unit.mark === APOSTROPHE; unit = unitAt(text, ++at)) {
         if (!unit.letters) continue;
         for (let i = 0; i < unit.letters.length; i++) letters[letterCount++] = unit.letters[i];
         if (unit.isCapital) capitals++;
@@ -88,20 +88,18 @@ export default function tokenize(text) {
         length++;
       }
       shape[shapeLength++] = shapeOfWord(capitals, length);
+      words.push({ start, end: letterCount, isCyrillic: cyrillic * 2 > length });
     } else if (unit.mark === DIGIT) {
-      if (shapeLength && shape[shapeLength - 1] === DIGIT) shape[shapeLength++] = SPACE;
-      for (; unit.mark === DIGIT; unit = unitAt(++at)) shape[shapeLength++] = DIGIT;
+      if (previous === DIGIT) shape[shapeLength++] = SPACE;
+      for (; unit.mark === DIGIT; unit = unitAt(text, ++at)) shape[shapeLength++] = DIGIT;
       letters[letterCount++] = DIGIT;
+      words.push({ start, end: letterCount, isCyrillic: false });
     } else {
       const { mark } = unit;
+      const isBlankLine = mark === NEWLINE && previous === NEWLINE;
+      if (mark !== SPACE && mark !== APOSTROPHE && !isBlankLine) shape[shapeLength++] = mark;
       at++;
-      if (mark === SPACE || mark === APOSTROPHE || (mark === NEWLINE && before === mark)) continue;
-      if (!before) words[words.length - 1].after = mark;
-      shape[shapeLength++] = before = mark;
-      continue;
     }
-    words.push({ start, end: letterCount, isCyrillic: cyrillic * 2 > length, before, after: 0 });
-    before = 0;
   }
   return { letters, words, shape: shape.toString("latin1", 0, shapeLength) };
 }

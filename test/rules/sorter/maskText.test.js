@@ -43,6 +43,10 @@ test("words, units and the shape of numbers are kept for the sorter", () => {
   );
 });
 
+test("a receipt in capitals is not taken for a code", () => {
+  assert.equal(maskText("TOTAL PAID\nSCAN THE QR CODE"), "TOTAL PAID\nSCAN THE QR CODE");
+});
+
 test("nothing is left of a number, however it is spaced, written or misread", () => {
   const group = stringOf([..."0123456789OolIОоЗб٣۷５𝟗①²"], 1, 6);
   const gap = fc.constantFrom("", " ", "  ", "-", " – ", ".", ") ", "\n", "\u00a0", "\u200b", "**");
