@@ -38,7 +38,7 @@ export default function createRemoval({ services, presence }) {
     const { present, absent, changed } = await lookFor(photos);
     const remaining = [...present, ...changed];
     const error = remaining.length ? (refusal ?? new SandiqError("remove_failed")) : null;
-    return { deleted: absent, remaining, error };
+    return { deleted: absent, remaining, error, wasRefused: refusal !== null };
   }
 
   return {
@@ -48,9 +48,11 @@ export default function createRemoval({ services, presence }) {
      * Deletes in as few prompts as the system allows, awaiting `onDeleted(photos)` after each, and
      * stops at the first refusal, its `error`. Each photo ends in one of `deleted`, `remaining`,
      * `absent` (before it was asked for) and `changed`. Where the system has no prompt
-     * (`confirmsRemoval`), the owner must have been asked already.
+     * (`confirmsRemoval`), the owner must have been asked already. `stillWanted(photos)` has the
+     * last word before each request. `onDeleted` is also told when photos vanished although the
+     * request `wasRefused`, and so may only be out of sight.
      */
-    async removeFromPhone(photos, { onDeleted }) {
+    async removeFromPhone(photos, { onDeleted, stillWanted = (some) => some }) {
       const outcome = { deleted: [], remaining: [], absent: [], changed: [], error: null };
       const note = (fate, some) => (outcome[fate] = outcome[fate].concat(some));
       for (const batch of chunks(photos, phone.removalLimit)) {
@@ -58,12 +60,12 @@ export default function createRemoval({ services, presence }) {
         const { present, absent, changed } = await lookFor(batch);
         note("absent", absent);
         note("changed", changed);
-        if (outcome.error || !present.length) {
-          note("remaining", present);
-          continue;
-        }
-        const { deleted, remaining, error } = await request(present);
-        if (deleted.length) await onDeleted(deleted);
+        const wanted = new Set(outcome.error ? [] : await stillWanted(present));
+        const spared = present.filter((photo) => !wanted.has(photo));
+        note("remaining", spared);
+        if (!wanted.size) continue;
+        const { deleted, remaining, error, wasRefused } = await request([...wanted]);
+        if (deleted.length) await onDeleted(deleted, { wasRefused });
         note("deleted", deleted);
         note("remaining", remaining);
         outcome.error = error;

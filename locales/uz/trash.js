@@ -1,1 +1,32 @@
-export default {};
+export default {
+  title: "Savat",
+  added_one: "{{count}} ta surat savatga tashlandi",
+  added_other: "{{count}} ta surat savatga tashlandi",
+  restore: "Tiklash",
+  restored_one: "{{count}} ta surat galereyaga qaytdi",
+  restored_other: "{{count}} ta surat galereyaga qaytdi",
+  deleteNow: "Hozir oʻchirish",
+  emptyAll: "Savatni boʻshatish",
+  space: "Bu suratlar hali telefonda turibdi. Joy ular butunlay oʻchirilgandagina boʻshaydi.",
+  recentlyDeleted: "Soʻng Photos ilovasidagi «Recently Deleted» albomini ham tozalang.",
+  daysLeft_one: "{{count}} kun qoldi",
+  daysLeft_other: "{{count}} kun qoldi",
+  empty: {
+    title: "Savat boʻsh.",
+    message: "Oʻchirilgan suratlar bu yerda {{days}} kun turadi: fikringiz oʻzgarsa, tiklab olasiz."
+  },
+  question: {
+    title_one: "{{count}} ta surat butunlay oʻchirilsinmi?",
+    title_other: "{{count}} ta surat butunlay oʻchirilsinmi?",
+    message: "Telefonda joy boʻshaydi. Buni ortga qaytarib boʻlmaydi.",
+    due: "Savatdagi {{days}} kunlik muddat tugadi. Oʻchirishni ortga qaytarib boʻlmaydi."
+  },
+  outcome: {
+    deleted_one: "{{count}} ta surat butunlay oʻchirildi.",
+    deleted_other: "{{count}} ta surat butunlay oʻchirildi.",
+    kept_one: "{{count}} ta surat oʻchirilmadi va savatda qoldi.",
+    kept_other: "{{count}} ta surat oʻchirilmadi va savatda qoldi.",
+    changed_one: "{{count}} ta surat savatdaligida oʻzgargani uchun telefonda qoldirildi.",
+    changed_other: "{{count}} ta surat savatdaligida oʻzgargani uchun telefonda qoldirildi."
+  }
+};
