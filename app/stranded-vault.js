@@ -1,3 +1,1 @@
-export default function StrandedVault() {
-  return null;
-}
+export { default } from "../components/vault/StrandedVaultScreen.jsx";

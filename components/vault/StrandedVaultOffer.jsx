@@ -1,3 +1,40 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useChoose } from "../../contexts/DialogContext.js";
+import { useGallery } from "../../contexts/GalleryContext.js";
+import useAction from "../../contexts/useAction.js";
+import useSignal from "../../contexts/useSignal.js";
+import findVaults from "../../gallery/vault/findVaults.js";
+import Banner from "../common/Banner.jsx";
+
+/** On the sign-in screen, so that a lost number or a dead server strands no photo. */
 export default function StrandedVaultOffer() {
-  return null;
+  const { t } = useTranslation("vault");
+  const { services, account, report } = useGallery();
+  const choose = useChoose();
+  const isWiping = useSignal(account.deletion.status) === "wiping";
+  const [vaults, setVaults] = useState([]);
+
+  useEffect(() => void findVaults(services).then(setVaults, report), [services, report, isWiping]);
+
+  const [open] = useAction(async () => {
+    const options = vaults.map(({ ownerKey, count }, at) => ({
+      value: ownerKey,
+      icon: "lock-outline",
+      label: t("stranded.numbered", { number: at + 1 }),
+      detail: t("common:photos", { count })
+    }));
+    const ownerKey =
+      options.length > 1 ? await choose({ title: t("stranded.which"), options }) : options[0].value;
+    if (ownerKey) await account.visit(ownerKey);
+  });
+
+  if (!vaults.length) return null;
+  return (
+    <Banner
+      icon="lock-outline"
+      message={t("stranded.message")}
+      action={{ label: t("stranded.open"), onPress: open }}
+    />
+  );
 }

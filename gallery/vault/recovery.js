@@ -11,8 +11,10 @@ export const CODE_LENGTH = 32;
 const FAIR_BYTES = 250;
 
 /** The digits of a code as it was copied out: in any grouping, with letters for 0 and 1. */
-export const digitsOf = (typed) =>
+const digitsOf = (typed) =>
   typed.normalize("NFKC").replace(/[oо]/gi, "0").replace(/[il]/gi, "1").replace(/\D/g, "");
+
+export const groupsOf = (typed) => digitsOf(typed).match(/.{1,4}/g) ?? [];
 
 /**
  * Copies of the key, each sealed under a recovery code. A code works from the moment it is

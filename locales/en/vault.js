@@ -62,18 +62,16 @@ export default {
   forgot: {
     link: "Forgot PIN?",
     title: "Restore access",
-    withCode: "Use your spare key",
-    withCodeMessage: "Enter the recovery code that you wrote down, then choose a new PIN.",
+    message: "Enter the recovery code that you wrote down, then choose a new PIN.",
     hint: "{{length}} digits. Spaces do not matter.",
-    noCode: "I do not have the code",
-    withoutCode: "This vault has no recovery code",
-    withoutCodeMessage:
-      "Nobody can open it without the PIN, not even Sandiq. You can erase it and start a new one."
+    noCode: "I do not have the code"
   },
 
   erase: {
-    title: "Erase the vault?",
-    message: "Every photo in it will be gone for good. This cannot be undone.",
+    title: "No PIN and no recovery code?",
+    message:
+      "Then nobody can open this vault, not even Sandiq. You can go back and try again, or erase it and start a new one.",
+    hint: "Every photo in it will be gone for good. This cannot be undone.",
     confirm: "Erase the vault",
     done: "The vault has been erased"
   },

@@ -62,18 +62,16 @@ export default {
   forgot: {
     link: "PIN-kodni unutdingizmi?",
     title: "Kirishni tiklash",
-    withCode: "Zaxira kalit asqotadi",
-    withCodeMessage: "Yozib olgan tiklash kodingizni kiriting, soʻng yangi PIN-kod oʻrnating.",
+    message: "Yozib olgan tiklash kodingizni kiriting, soʻng yangi PIN-kod oʻrnating.",
     hint: "{{length}} ta raqam. Boʻsh joylar muhim emas.",
-    noCode: "Menda kod yoʻq",
-    withoutCode: "Bu seyfning tiklash kodi yoʻq",
-    withoutCodeMessage:
-      "PIN-kodsiz uni hech kim, hatto Sandiq ham ocholmaydi. Seyfni oʻchirib, yangisini yaratishingiz mumkin."
+    noCode: "Menda kod yoʻq"
   },
 
   erase: {
-    title: "Seyf oʻchirilsinmi?",
-    message: "Undagi barcha suratlar butunlay yoʻqoladi. Buni ortga qaytarib boʻlmaydi.",
+    title: "PIN-kod ham, tiklash kodi ham yoʻqmi?",
+    message:
+      "Unda bu seyfni hech kim, hatto Sandiq ham ocholmaydi. Ortga qaytib yana urinishingiz yoki uni oʻchirib, yangisini yaratishingiz mumkin.",
+    hint: "Undagi barcha suratlar butunlay yoʻqoladi. Buni ortga qaytarib boʻlmaydi.",
     confirm: "Seyfni oʻchirish",
     done: "Seyf oʻchirildi"
   },

@@ -1,0 +1,5 @@
+import { useCollection } from "../../contexts/CollectionContext.js";
+
+export default function useLock() {
+  return useCollection().vault.lock;
+}
