@@ -6,12 +6,13 @@ import { DAY } from "../../constants/time.js";
  * What is in the trash, kept apart so that reading it costs nothing for the photos that are not. An
  * entry whose photo is out of sight is `hidden`, and keeps its date.
  */
-export default function createEntries({ store, library, services }) {
+export default function createEntries({ store, library, services, presence }) {
   const { trashedAt, takenAt } = library;
   const shown = new Set();
   const hidden = new Set();
   const revision = signal(0);
   const track = () => revision.value;
+  const trackReturns = () => presence.isActive.value;
 
   store.onChange((changedIds) => {
     const touched = new Set(changedIds.get(trashedAt));
@@ -53,6 +54,7 @@ export default function createEntries({ store, library, services }) {
       has: (id) => shown.has(id),
 
       daysLeft(id) {
+        trackReturns();
         const elapsed = Math.floor((services.clock.now() - trashedAt.get(id)) / DAY) || 0;
         return Math.max(0, TRASH_DAYS - Math.max(0, elapsed));
       }

@@ -7,6 +7,7 @@ export default {
   restored_other: "{{count}} photos are back in the Library",
   deleteNow: "Delete now",
   emptyAll: "Empty trash",
+  hint: "Tap a photo to see it or restore it.",
   space: "These photos are still on the phone. Space returns only when they are deleted for good.",
   recentlyDeleted: "After that, clear Recently Deleted in the Photos app too.",
   daysLeft_one: "{{count}} day left",

@@ -7,8 +7,9 @@ export default {
   restored_other: "{{count}} ta surat galereyaga qaytdi",
   deleteNow: "Hozir oʻchirish",
   emptyAll: "Savatni boʻshatish",
+  hint: "Koʻrish yoki tiklash uchun suratni bosing.",
   space: "Bu suratlar hali telefonda turibdi. Joy ular butunlay oʻchirilgandagina boʻshaydi.",
-  recentlyDeleted: "Soʻng Photos ilovasidagi «Recently Deleted» albomini ham tozalang.",
+  recentlyDeleted: "Soʻng iPhone galereyasidagi yaqinda oʻchirilganlar boʻlimini ham tozalang.",
   daysLeft_one: "{{count}} kun qoldi",
   daysLeft_other: "{{count}} kun qoldi",
   empty: {

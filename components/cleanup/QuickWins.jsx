@@ -1,0 +1,65 @@
+import { useRouter } from "expo-router";
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import colors from "../../constants/colors.js";
+import { space } from "../../constants/layout.js";
+import { useCollection } from "../../contexts/CollectionContext.js";
+import useLiveInFront from "../../contexts/useLiveInFront.js";
+import { LARGEST, OLD_SCREENSHOTS } from "../../gallery/cleanup/piles.js";
+import { UNREVIEWED } from "../../gallery/cleanup/review.js";
+import Row from "../common/Row.jsx";
+import Section from "../common/Section.jsx";
+import Text from "../common/Text.jsx";
+import useSizeWords from "./useSizeWords.js";
+
+/** What stands above the months: the two piles that free the most for the least. */
+export default function QuickWins() {
+  const { t } = useTranslation("cleanup");
+  return (
+    <View style={styles.block}>
+      <Text role="heading" variant="hand" color="secondText" style={styles.heading}>
+        {t("quickWins")}
+      </Text>
+      <Section>
+        <QuickWin pileKey={LARGEST} icon="weight" />
+        <View style={styles.line} />
+        <QuickWin pileKey={OLD_SCREENSHOTS} icon="cellphone-screenshot" />
+      </Section>
+      <Text role="heading" variant="hand" color="secondText" style={styles.heading}>
+        {t("byMonth")}
+      </Text>
+    </View>
+  );
+}
+
+function QuickWin({ pileKey, icon }) {
+  const { t } = useTranslation("cleanup");
+  const router = useRouter();
+  const inWords = useSizeWords();
+  const { cleanup } = useCollection();
+  const total = useLiveInFront(
+    useCallback(() => {
+      const counted = cleanup.pile(pileKey).total(UNREVIEWED);
+      // Which photos are the largest is not known until every one is measured.
+      return pileKey === LARGEST ? { ...counted, unmeasured: cleanup.isCounting.value } : counted;
+    }, [cleanup, pileKey])
+  );
+  const { count, unmeasured } = total;
+  const facts = [count && t("toReview", { count }), (count || unmeasured) && inWords(total)];
+
+  return (
+    <Row
+      icon={icon}
+      label={t(`offers.${pileKey}`)}
+      detail={facts.filter(Boolean).join(" · ") || t("nothingToReview")}
+      onPress={count ? () => router.navigate(`/deck/${pileKey}`) : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: space.s, paddingHorizontal: space.list, paddingTop: space.s },
+  heading: { marginTop: space.s, marginLeft: space.xs },
+  line: { height: 1, marginHorizontal: space.l, backgroundColor: colors.line }
+});
