@@ -1,11 +1,1 @@
-import HeaderBand from "../../components/common/HeaderBand.jsx";
-import Page from "../../components/common/Page.jsx";
-import PhotoAccessGate from "../../components/onboarding/PhotoAccessGate.jsx";
-
-export default function CapsulesTab() {
-  return (
-    <Page header={<HeaderBand />}>
-      <PhotoAccessGate showsLimited />
-    </Page>
-  );
-}
+export { default } from "../../components/capsules/CapsulesScreen.jsx";

@@ -1,3 +1,6 @@
+import { useCollection } from "../../contexts/CollectionContext.js";
+import useSignal from "../../contexts/useSignal.js";
+
 export default function useDueCapsuleCount() {
-  return 0;
+  return useSignal(useCollection().capsules.dueCount);
 }

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useCollection } from "../../contexts/CollectionContext.js";
 import useLive from "../../contexts/useLive.js";
@@ -10,14 +11,28 @@ import NoPhotos from "../library/NoPhotos.jsx";
 import PhotoAccessGate from "../onboarding/PhotoAccessGate.jsx";
 import PhotoGrid from "./PhotoGrid.jsx";
 
-/** A page's body for choosing up to `limit` library photos. `onConfirm` gets them as picked. */
-export default function PhotoPicker({ limit, initialIds, confirmLabel, busy, onConfirm }) {
+/**
+ * A page's body for choosing up to `limit` library photos. `onConfirm` gets them as picked, and so
+ * does `onChange`, which must keep its identity, on the way.
+ */
+export default function PhotoPicker({
+  limit,
+  initialIds,
+  confirmLabel,
+  busy,
+  onChange,
+  onConfirm
+}) {
   const { t } = useTranslation("library");
   const { library } = useCollection();
   const list = useLiveInFront(library.photos);
   const selection = useSelection(list, { limit, initialIds, alwaysOn: true });
   const count = useLive(() => selection.count(), [selection]);
   const isRefusing = useLive(() => selection.isRefusing(), [selection]);
+
+  useEffect(() => {
+    onChange?.(selection.ids());
+  }, [onChange, selection, count]);
 
   return (
     <PhotoAccessGate showsLimited>

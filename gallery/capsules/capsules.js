@@ -1,18 +1,9 @@
 import { computed, signal } from "@preact/signals-core";
-import { MAX_CAPSULE_PHOTOS, MAX_NOTE_LENGTH } from "../../constants/limits.js";
 import SandiqError from "../../utils/SandiqError.js";
 import { dueAtFor } from "./dueDate.js";
-import isNoteTooLong from "./isNoteTooLong.js";
+import { checkLimits } from "./limits.js";
 import createReminders from "./reminders.js";
 import createShelf from "./shelf.js";
-
-function checkLimits(photoIds, note) {
-  if (!photoIds.length) throw new SandiqError("capsule_empty");
-  if (photoIds.length > MAX_CAPSULE_PHOTOS) {
-    throw new SandiqError("capsule_full", { limit: MAX_CAPSULE_PHOTOS });
-  }
-  if (isNoteTooLong(note)) throw new SandiqError("note_too_long", { limit: MAX_NOTE_LENGTH });
-}
 
 /** Photos and a note, put away until a date. Nothing here gives them out before it. */
 export default function createCapsules(context) {
@@ -72,8 +63,9 @@ export default function createCapsules(context) {
     dueCount: shelf.dueCount,
     isAnyWaiting: computed(() => shelf.unopened.value.length > 0),
     remindersAreOff: reminders.areOff,
-    /** The capsule whose notification was tapped. Whoever shows it sets this back to null. */
+    /** The capsule whose notification was tapped, until `forgetTap`. */
     tappedId,
+    forgetTap: () => void (tappedId.value = null),
     /** Call it when the owner may have changed the date, which no timer notices. */
     checkDate: shelf.checkDate,
 

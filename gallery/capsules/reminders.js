@@ -1,7 +1,9 @@
 import { signal } from "@preact/signals-core";
 import pLimit from "p-limit";
 import i18n from "../../locales/i18n.js";
-import SandiqError from "../../utils/SandiqError.js";
+
+// What the phone refuses is tried again on each return, and the tab's badge needs none of it.
+const shrugOff = () => {};
 
 function wordingIn(language) {
   const t = i18n.getFixedT(language, "capsules");
@@ -14,16 +16,11 @@ function wordingIn(language) {
 
 /** Keeps the system's pending notifications in step with the capsules. */
 export default function createReminders(context, shelf) {
-  const { services, store, ownerKey, presence, language, report } = context;
+  const { services, store, ownerKey, presence, language } = context;
   const { notifications, crypto } = services;
   const areOff = signal(false);
   const inTurn = pLimit(1);
   let isClosed = false;
-
-  // What the phone refuses is tried again on each return, and the tab's badge needs none of it.
-  function shrugOff(error) {
-    if (!(error instanceof SandiqError)) report(error);
-  }
 
   async function schedule(capsules) {
     const remindedIn = language.value;

@@ -46,7 +46,6 @@ export default {
   },
   reveal: {
     again: "Watch it open again",
-    signature: "You, {{date}}",
     noteUnread: "The note could not be read."
   },
   missing: {

@@ -46,7 +46,6 @@ export default {
   },
   reveal: {
     again: "Открыть ещё раз",
-    signature: "Вы, {{date}}",
     noteUnread: "Не удалось прочитать записку."
   },
   missing: {

@@ -48,7 +48,6 @@ export default {
   },
   reveal: {
     again: "Ochilishini yana koʻrish",
-    signature: "Oʻzingiz, {{date}}",
     noteUnread: "Xatni oʻqib boʻlmadi."
   },
   missing: {
