@@ -21,24 +21,31 @@ export const paperShadow = {
   lifted: { boxShadow: `0 2px 16px ${shade(0.42)}` }
 };
 
-/** How light falls across a surface, from its left edge to its right. */
+const across = (...stops) => ({
+  start: [0, 0],
+  end: [1, 0],
+  locations: stops.map(([location]) => location),
+  colors: stops.map(([, color]) => color)
+});
+
+/** How light falls across a surface, from its left edge to its right, as a gradient's props. */
 export const lighting = {
-  gutter: { colors: [shade(0.3), shade(0.1), shade(0.03), shade(0)], locations: [0, 0.14, 0.5, 1] },
-  underFold: { colors: [shade(0.45), shade(0.14), shade(0)], locations: [0, 0.35, 1] },
-  fold: {
-    colors: [shade(0.3), shade(0.06), light(0.1), light(0.75), light(0)],
-    locations: [0, 0.14, 0.2, 0.4, 1]
-  },
-  cover: {
-    colors: [
-      shade(0.4),
-      light(0.2),
-      shade(0.05),
-      shade(0.5),
-      light(0.18),
-      light(0.02),
-      shade(0.16)
-    ],
-    locations: [0, 0.035, 0.08, 0.115, 0.135, 0.4, 1]
-  }
+  gutter: across([0, shade(0.3)], [0.14, shade(0.1)], [0.5, shade(0.03)], [1, shade(0)]),
+  underFold: across([0, shade(0.45)], [0.35, shade(0.14)], [1, shade(0)]),
+  fold: across(
+    [0, shade(0.26)],
+    [0.2, shade(0)],
+    [0.2, light(0)],
+    [0.42, light(0.7)],
+    [1, light(0)]
+  ),
+  cover: across(
+    [0, shade(0.35)],
+    [0.04, light(0.16)],
+    [0.08, shade(0.05)],
+    [0.115, shade(0.5)],
+    [0.14, light(0.14)],
+    [0.4, light(0.02)],
+    [1, shade(0.14)]
+  )
 };

@@ -1,12 +1,11 @@
 import { Image } from "expo-image";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import paper, { paperShadow } from "../../constants/paper.js";
 import { useCollection } from "../../contexts/CollectionContext.js";
 import useLive from "../../contexts/useLive.js";
 import Text from "../common/Text.jsx";
-import Touchable from "../common/Touchable.jsx";
 import PicturePlaceholder from "../photo/PicturePlaceholder.jsx";
 import pictureProps from "../photo/pictureProps.js";
 import usePhotoLabel from "../photo/usePhotoLabel.js";
@@ -29,8 +28,8 @@ export default function Print({
   corners,
   caption,
   tilt = 0,
-  onPress,
-  style
+  style,
+  ...rest
 }) {
   const { t } = useTranslation("library");
   const { library } = useCollection();
@@ -40,16 +39,23 @@ export default function Print({
   const [failedUri, setFailedUri] = useState(null);
   const foot = caption ? CAPTION_HEIGHT : border;
   const outline = fitPrint(ratio, { maxWidth, maxHeight, border, foot });
-  const Paper = onPress ? Touchable : View;
+  const Paper = rest.onPress ? Pressable : View;
+  // It gives under the finger, where a button would fade: paper is not seen through.
+  const look = ({ pressed }) => [
+    styles.paper,
+    outline,
+    { transform: [{ rotate: `${tilt}deg` }, { scale: pressed ? 0.975 : 1 }] },
+    style
+  ];
 
   return (
     <Paper
       accessible
       testID="print"
-      role={onPress ? "button" : "img"}
+      role={rest.onPress ? "button" : "img"}
       aria-label={photo ? describe(photo) : t("viewer.gone")}
-      onPress={onPress}
-      style={[styles.paper, outline, { transform: [{ rotate: `${tilt}deg` }] }, style]}
+      style={rest.onPress ? look : look({})}
+      {...rest}
     >
       <View style={[styles.picture, { margin: border, marginBottom: foot }]}>
         {photo && photo.uri !== failedUri ? (

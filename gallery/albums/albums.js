@@ -30,13 +30,15 @@ export default function createAlbums(context) {
   const captions = createCaptions(store);
   const visibleLists = new Map();
 
+  // Until all has loaded, a chain or its photos may be there only in part.
+  const recordOf = (id) => (library.isLoaded.value ? records.get(id) : undefined);
   const everyIdOf = (album) => sequences.read(album?.firstRun ?? null);
   const oldestFirst = (ids) =>
     ids.filter(library.isVisible).sort((a, b) => library.takenAt(a) - library.takenAt(b));
 
   function photosOf(albumId) {
     if (!visibleLists.has(albumId)) {
-      const all = steadyList(() => everyIdOf(records.get(albumId)));
+      const all = steadyList(() => everyIdOf(recordOf(albumId)));
       visibleLists.set(
         albumId,
         steadyList(() => all.value.filter(library.isVisible))
@@ -65,7 +67,7 @@ export default function createAlbums(context) {
     ...createSharing(context),
 
     /** Newest first. */
-    ids: () => records.ids().reverse(),
+    ids: () => (library.isLoaded.value ? records.ids().reverse() : []),
 
     /** The visible photos, in the album's order. */
     photos: photosOf,
@@ -75,7 +77,7 @@ export default function createAlbums(context) {
 
     /** Null when there is no such album. */
     get(id) {
-      const album = records.get(id);
+      const album = recordOf(id);
       if (!album) return null;
       const { name, createdAt, cloth } = album;
       const photos = photosOf(id);

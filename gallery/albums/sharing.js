@@ -20,8 +20,22 @@ export default function createSharing({ services, library, presence, network, re
     if (count) throw new SandiqError("share_in_cloud", { count });
   }
 
-  async function offer(items) {
-    if (!network.value.online) await refuseIfInCloud(items);
+  // The system does not announce every deletion, and can give a freed id to another photo.
+  async function stillOnPhone(ids) {
+    const look = () => library.lookFor(ids.map(library.photo).filter(Boolean));
+    const { present } = await look();
+    if (present.length === ids.length) return present;
+    await library.refresh();
+    return (await look()).present;
+  }
+
+  async function offer(ids) {
+    const found = await stillOnPhone(ids);
+    if (!network.value.online) await refuseIfInCloud(found);
+    const items = found
+      .filter(({ id }) => library.isVisible(id))
+      .map(({ assetId, name }) => ({ assetId, name }));
+    if (!items.length) throw new SandiqError("share_unreadable");
     try {
       await presence.duringPrompt(() => services.share.photos(items));
     } catch (cause) {
@@ -29,8 +43,6 @@ export default function createSharing({ services, library, presence, network, re
       if (cause.code !== "photo_unreadable") throw cause;
       // A download can fail while the phone is "online".
       await refuseIfInCloud(items);
-      // If the photo has been deleted unannounced, the next try goes without it.
-      await library.refresh();
       throw new SandiqError("share_unreadable", { cause });
     }
   }
@@ -60,7 +72,7 @@ export default function createSharing({ services, library, presence, network, re
       }
       isSharing.value = true;
       try {
-        await offer(visible.map(library.photo).map(({ assetId, name }) => ({ assetId, name })));
+        await offer(visible);
         clearCopiesLater();
         return true;
       } finally {

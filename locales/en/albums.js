@@ -26,7 +26,7 @@ export default {
   caption: {
     label: "Caption",
     write: "{{date}}. Write a caption",
-    edit: "{{words}}. Edit caption"
+    edit: "{{caption}}, {{date}}. Edit caption"
   },
   add: {
     action: "Add to album",

@@ -23,7 +23,11 @@ export default {
     next: "Следующая страница",
     place: "Страница {{page, number}} из {{total, number}}"
   },
-  caption: { label: "Подпись", write: "{{date}}. Подписать", edit: "{{words}}. Изменить подпись" },
+  caption: {
+    label: "Подпись",
+    write: "{{date}}. Подписать",
+    edit: "{{caption}}, {{date}}. Изменить подпись"
+  },
   add: {
     action: "В альбом",
     photos: "Добавить фото",

@@ -23,7 +23,11 @@ export default {
     next: "Keyingi sahifa",
     place: "{{page, number}}-sahifa, jami {{total, number}}"
   },
-  caption: { label: "Izoh", write: "{{date}}. Izoh yozish", edit: "{{words}}. Izohni tahrirlash" },
+  caption: {
+    label: "Izoh",
+    write: "{{date}}. Izoh yozish",
+    edit: "{{caption}}, {{date}}. Izohni tahrirlash"
+  },
   add: {
     action: "Albomga qoʻshish",
     photos: "Surat qoʻshish",

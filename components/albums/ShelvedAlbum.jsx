@@ -1,0 +1,41 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { space } from "../../constants/layout.js";
+import { useCollection } from "../../contexts/CollectionContext.js";
+import useLive from "../../contexts/useLive.js";
+import Text from "../common/Text.jsx";
+import Touchable from "../common/Touchable.jsx";
+import Cover, { suitsLabel } from "./cover/Cover.jsx";
+
+export default function ShelvedAlbum({ id, width, style }) {
+  const { t } = useTranslation("albums");
+  const router = useRouter();
+  const { albums } = useCollection();
+  const { fontScale } = useWindowDimensions();
+  const album = useLive(() => albums.get(id), [albums, id]);
+  if (!album) return null;
+
+  const photos = t("common:photos", { count: album.count });
+  return (
+    <Touchable
+      aria-label={t("summary", { name: album.name, photos })}
+      onPress={() => router.navigate(`/albums/${id}`)}
+      style={style}
+    >
+      <Cover album={album} width={width} style={styles.cover} />
+      {!suitsLabel(album.name, fontScale) && (
+        <Text variant="small" centered>
+          {album.name}
+        </Text>
+      )}
+      <Text variant="small" color="secondText" centered>
+        {photos}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { marginBottom: space.m }
+});
