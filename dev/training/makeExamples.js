@@ -4,6 +4,10 @@ import createCamera from "./createCamera.js";
 import { languageOf } from "./readTexts.js";
 
 const EXAMPLES_PER_CATEGORY_AND_LANGUAGE = 1800;
+// A page about one of these wanders into history or news and is still about it.
+const MAY_DIGRESS = ["recipes", "products", "places", "movies"];
+
+const isWrittenProse = ({ isWritten, isScreen }) => isWritten && !isScreen;
 
 function groupsOf(rows, keyOf) {
   const keys = [...new Set(rows.map(keyOf))];
@@ -15,27 +19,30 @@ function groupsOf(rows, keyOf) {
  * source, so that neither a language nor a large source's style is taken for a category.
  */
 export default function makeExamples(design, texts, random) {
+  const { chance, pick, shuffled } = random;
   const describe = createDescriber(design);
   const capture = createCamera(random);
+  const digressions = texts.filter((row) => isWrittenProse(row) && row.category === "other");
 
   // Written prose is short, and length alone must not tell a category.
-  function lengthened(row, rows) {
-    if (!row.isWritten || row.isScreen) return row;
-    const more = Array.from(
-      { length: random.pick(row.category === "quotes" ? [0, 0, 0, 0, 1] : [0, 0, 1, 2, 4]) },
-      () => random.pick(rows).text
-    );
-    const gap = ["chats", "quotes"].includes(row.category) ? "\n" : random.pick([" ", "\n"]);
-    return { ...row, text: [row.text, ...more].join(gap) };
+  function lengthened(row, siblings) {
+    const { category, lang } = row;
+    const more = pick(category === "quotes" ? [0, 0, 0, 0, 1] : [0, 0, 1, 2, 4]);
+    const parts = [row, ...Array.from({ length: more }, () => pick(siblings))];
+    if (MAY_DIGRESS.includes(category) && chance(0.2)) {
+      parts.push(pick(digressions.filter((other) => other.lang === lang)));
+    }
+    const gap = ["chats", "quotes"].includes(category) ? "\n" : pick([" ", "\n"]);
+    return { ...row, text: parts.map(({ text }) => text).join(gap) };
   }
 
   function draw(rows, count) {
-    const order = random.shuffled(rows);
+    const order = shuffled(rows);
     return Array.from({ length: count }, (_, at) => {
-      const row = lengthened(order[at % order.length], rows);
-      const text = capture(row, { onScreen: random.chance(row.isScreen ? 0.85 : 0.45) });
-      const label = design.categories.indexOf(row.category);
-      return { ...describe(maskText(text)), label };
+      const row = order[at % order.length];
+      const onScreen = chance(row.isScreen ? 0.85 : 0.45);
+      const text = capture(isWrittenProse(row) ? lengthened(row, rows) : row, { onScreen });
+      return { ...describe(maskText(text)), label: design.categories.indexOf(row.category) };
     });
   }
 

@@ -1,7 +1,7 @@
 // The two judges are trained apart and err apart, so their scores are added.
-const WORDS_SAY = 0.35;
-const NETWORK_SAY = 0.65;
-const SURE_ENOUGH = 0.38;
+const WORDS_SAY = 0.4;
+const NETWORK_SAY = 0.6;
+const SURE_ENOUGH = 0.35;
 // Fewer than this is a number or a short word, which says nothing.
 const FEWEST_BUCKETS = 4;
 
