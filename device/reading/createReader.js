@@ -1,9 +1,10 @@
 import pLimit from "p-limit";
-import { MINUTE, SECOND } from "../../constants/time.js";
+import pTimeout from "p-timeout";
+import { MINUTE } from "../../constants/time.js";
 import SandiqError from "../../utils/SandiqError.js";
 import { openSession } from "./openSession.js";
 
-const IDLE_TIME = 20 * SECOND;
+const IDLE_TIME = MINUTE;
 const PICTURE_TIME = MINUTE;
 // WebAssembly never gives memory back, so a long run gets a fresh page now and then.
 const READS_PER_SESSION = 200;
@@ -25,15 +26,12 @@ export function createReader(host, timers = globalThis) {
     session = null;
   }
 
-  function loadPicture(id) {
-    let timer;
-    return new Promise((resolve, reject) => {
-      timer = timers.setTimeout(() => reject(new Error("The picture never came")), PICTURE_TIME);
-      host.loadPicture(id).then(resolve, reject);
-    })
-      .catch((cause) => Promise.reject(new SandiqError("photo_unreadable", { cause })))
-      .finally(() => timers.clearTimeout(timer));
-  }
+  const loadPicture = (id) =>
+    pTimeout(host.loadPicture(id), { milliseconds: PICTURE_TIME, customTimers: timers }).catch(
+      (cause) => {
+        throw new SandiqError("photo_unreadable", { cause });
+      }
+    );
 
   async function attempt(picture) {
     if (!session) [session, readsLeft] = [openSession(host, timers), READS_PER_SESSION];

@@ -44,8 +44,8 @@ export function openSession(host, timers) {
     if (offset === 0) file = name === "picture" ? job.picture : await host.loadFile(name);
     if (failure) return;
     const data = toBase64(file.subarray(offset, offset + PIECE_BYTES));
-    page.post(JSON.stringify({ type: "piece", size: file.length, data }));
     job.isEngineReading = job.hasPicture;
+    page.post(JSON.stringify({ type: "piece", size: file.length, data }));
   }
 
   const askToRead = () => page.post(JSON.stringify({ type: "read" }));

@@ -1,10 +1,18 @@
-import { heightOf, quantile, sharedHeight, sumOf, widthOf } from "./numbers.js";
+import { heightOf, middleOf, quantile, sharedHeight, sumOf, widthOf } from "./numbers.js";
 
 const WIDEST_GAP = 1.3;
 const GREATEST_SIZE_STEP = 2.1;
 const STEEPEST_SLOPE = 0.25;
 
-const middleOf = (mark) => (mark.left + mark.right) / 2;
+/** An icon or a divider stands apart from its label and reaches both above and below it. */
+function towersOver(mark, text, gap) {
+  const reach = Math.min(text.top - mark.top, mark.bottom - text.bottom);
+  const isWide = widthOf(mark) > 0.78 * heightOf(mark);
+  const isOneShape = widthOf(mark) < 1.5 * heightOf(mark);
+  return (
+    isOneShape && gap > 0.25 * heightOf(text) && reach > (isWide ? 0.1 : 0.45) * heightOf(text)
+  );
+}
 
 /** How well a mark continues a chain, from 0 (not at all) to 1. */
 function fitOf(chain, mark) {
@@ -17,7 +25,11 @@ function fitOf(chain, mark) {
     taller <= GREATEST_SIZE_STEP * lower &&
     mark.right > chain.right &&
     mark.left - chain.right <= WIDEST_GAP * taller;
-  return fits ? shared / taller : 0;
+  if (!fits) return 0;
+  const gap = mark.left - chain.right;
+  return towersOver(mark, chain, gap) || towersOver(chain.marks.at(-1), mark, gap)
+    ? 0
+    : shared / taller;
 }
 
 function extend(chain, mark) {
@@ -63,22 +75,24 @@ function baselineAt(slope, marks) {
 /** Level on a screen, but a photographed page or a story's caption can lean. */
 function fitBaseline(marks) {
   const level = baselineAt(0, marks);
-  if (marks.length < 5 || level.standing.length > 0.8 * marks.length) return level;
+  if (marks.length < 6 || level.standing.length > 0.8 * marks.length) return level;
   const half = marks.length >> 1;
   const slopes = marks
     .slice(half)
     .map((mark, at) => (mark.bottom - marks[at].bottom) / (middleOf(mark) - middleOf(marks[at])));
   const leaning = baselineAt(quantile(slopes, 0.5), marks);
-  const isBetter = leaning.standing.length > 1.2 * level.standing.length + 1;
+  const isBetter =
+    leaning.standing.length > Math.max(1.2 * level.standing.length + 1, 0.6 * marks.length);
   return isBetter && Math.abs(leaning.slope) <= STEEPEST_SLOPE ? leaning : level;
 }
 
+/** Drops a squarish mark at either end that stands apart and lines up with no letter. */
 function dropIcons(marks, standing, rise) {
   const isIcon = (mark, gap) =>
-    !standing.includes(mark) &&
-    widthOf(mark) > 0.9 * rise &&
     gap > 0.4 * rise &&
-    widthOf(mark) < 1.4 * heightOf(mark);
+    widthOf(mark) > 0.9 * rise &&
+    widthOf(mark) < 1.4 * heightOf(mark) &&
+    standing.every(({ top }) => Math.abs(top - mark.top) > 0.04 * rise);
   if (marks.length < 3) return marks;
   const first = isIcon(marks[0], marks[1].left - marks[0].right) ? 1 : 0;
   const last = isIcon(marks.at(-1), marks.at(-1).left - marks.at(-2).right) ? -1 : marks.length;
@@ -115,7 +129,10 @@ function toLine(chain, { threshold, isLight }) {
   };
 }
 
-/** Strings one layer's marks into possible lines. A line's `bottom` is its baseline. */
+/**
+ * Strings one layer's marks into possible lines. A line's `bottom` is its baseline, `order` is the
+ * share of its marks that keep to it, and `sharpness` is the mean step in shade at their edges.
+ */
 export const chainMarks = (layer) =>
   toChains(layer.marks)
     .filter((marks) => marks.length > 1 || widthOf(marks[0]) > 1.6 * heightOf(marks[0]))

@@ -1,13 +1,14 @@
-import { clamp, heightOf, widthOf } from "./numbers.js";
+import { clamp, heightOf, middleOf, widthOf } from "./numbers.js";
+import { clearEdges, clearUnderline, cutColumns, reachOut } from "./strips.js";
 
 const HEIGHT = 36;
-const MARGIN = 2;
-const FAINTEST_INK = 190;
-const SQUEEZE = 1;
-const ROOM_ABOVE = 0.25;
-const ROOM_BELOW = 0.4;
-const ROOM_BESIDE = 0.9;
-const SOFTNESS = 0.6;
+// In heights of a capital letter.
+const ROOM_ABOVE = 0.42;
+const ROOM_BELOW = 0.45;
+const ROOM_BESIDE = 1.2;
+const ROOM_BESIDE_ON_PHOTO = 0.8;
+// A model's time goes by columns, and it reads narrowed letters just as well.
+const SQUEEZE = 1.15;
 
 function sample({ pixels, width, height }, x, y) {
   const column = clamp(x - 0.5, 0, width - 1.001);
@@ -19,44 +20,15 @@ function sample({ pixels, width, height }, x, y) {
   return upper + (lower - upper) * (row - (row | 0));
 }
 
-function hasInk({ pixels, width, height }, column) {
-  for (let row = 3; row < height - 4; row++)
-    if (pixels[row * width + column] < FAINTEST_INK) return true;
-  return false;
-}
-
-/** Moves a line's end past its punctuation, but not into a border or anything that goes on. */
-function reachOut(strip, start, direction) {
-  const { pixels, width, height } = strip;
-  let end = start;
-  for (let column = start + direction; column >= 0 && column < width; column += direction) {
-    if (Math.max(pixels[column], pixels[(height - 1) * width + column]) < FAINTEST_INK) break;
-    if (!hasInk(strip, column) && hasInk(strip, column - direction)) end = column;
-  }
-  return end;
-}
-
-/** The middle of the widest blank between two columns. */
-export function findGap(strip, from, to) {
-  let [middle, widest, blank] = [(from + to) >> 1, 0, 0];
-  for (let column = Math.max(0, from); column < Math.min(to, strip.width); column++) {
-    blank = hasInk(strip, column) ? 0 : blank + 1;
-    if (blank > widest) [middle, widest] = [column - (blank >> 1), blank];
-  }
-  return middle;
-}
-
-/** A part of a strip with slim margins: in wide ones the models see full stops and quotes. */
-export function cutColumns(strip, from, to) {
-  while (to - from > 4 && !hasInk(strip, from) && !hasInk(strip, from + 1)) from++;
-  while (to - from > 4 && !hasInk(strip, to - 1) && !hasInk(strip, to - 2)) to--;
-  const width = to - from + 2 * MARGIN;
-  const pixels = new Uint8ClampedArray(width * strip.height).fill(255);
-  for (let row = 0; row < strip.height; row++) {
-    const start = row * strip.width;
-    pixels.set(strip.pixels.subarray(start + from, start + to), row * width + MARGIN);
-  }
-  return { pixels, width, height: strip.height, offset: from - MARGIN };
+/** Over a photo, all that is clearly not ink turns white. */
+function whitePointOf({ ink, paper, darkPaper, threshold, isLight, isOnPlain }) {
+  if (isOnPlain) return paper - 0.06 * (paper - ink);
+  const edge = isLight ? 255 - threshold : threshold;
+  return clamp(
+    darkPaper,
+    Math.max(edge, ink + 0.45 * (paper - ink)),
+    edge + 0.6 * Math.max(16, edge - ink)
+  );
 }
 
 /** One line as Tesseract's models were trained to see it: level, black on white, 36 pixels high. */
@@ -64,16 +36,14 @@ export function cutLine(picture, line) {
   const rise = heightOf(line);
   const step = (rise * (1 + ROOM_ABOVE + ROOM_BELOW)) / HEIGHT;
   const stride = step * SQUEEZE;
-  const left = line.left - ROOM_BESIDE * rise;
+  const [before, after] = [line.gapBefore, line.gapAfter].map((gap) =>
+    clamp(gap, 1, (line.isOnPlain ? ROOM_BESIDE : ROOM_BESIDE_ON_PHOTO) * rise)
+  );
+  const left = line.left - before;
   const top = line.top - ROOM_ABOVE * rise;
-  const middle = (line.left + line.right) / 2;
-  const width = Math.ceil((widthOf(line) + 2 * ROOM_BESIDE * rise) / stride);
-  const cut = line.isLight ? 255 - line.threshold : line.threshold;
-  // Over a photo, all that is clearly not ink becomes paper.
-  const paper = line.isOnPlain
-    ? line.paper
-    : Math.min(line.paper, cut + SOFTNESS * Math.max(16, cut - line.ink));
-  const gain = 255 / (paper - line.ink);
+  const middle = middleOf(line);
+  const width = Math.ceil((widthOf(line) + before + after) / stride);
+  const gain = 255 / Math.max(8, whitePointOf(line) - line.ink);
   const samples = clamp(Math.round(step + 0.2), 1, 3);
   const pixels = new Uint8ClampedArray(width * HEIGHT);
   for (let row = 0; row < HEIGHT; row++) {
@@ -89,6 +59,9 @@ export function cutLine(picture, line) {
     }
   }
   const strip = { pixels, width, height: HEIGHT };
-  const room = Math.round((ROOM_BESIDE * rise) / stride);
-  return cutColumns(strip, reachOut(strip, room, -1), reachOut(strip, width - room - 1, 1) + 1);
+  clearUnderline(strip, Math.ceil((line.bottom - top) / step));
+  clearEdges(strip);
+  const first = reachOut(strip, Math.floor(before / stride), -1);
+  const last = reachOut(strip, width - 1 - Math.floor(after / stride), 1);
+  return cutColumns(strip, first, last + 1);
 }

@@ -1,7 +1,7 @@
 const LEVEL_BITS = 4;
 const LEVELS = 256 >> LEVEL_BITS;
 const MIN_HEIGHT = 7;
-const MAX_HEIGHT = 300;
+const MAX_HEIGHT = 400;
 const MIN_SHARPNESS = 7;
 
 /** For every level at once, where in each row the picture turns darker or lighter than it. */

@@ -6,6 +6,7 @@ export const quantile = (values, share) =>
 export const clamp = (value, lowest, highest) => Math.min(highest, Math.max(lowest, value));
 
 export const widthOf = (box) => box.right - box.left;
+export const middleOf = (box) => (box.left + box.right) / 2;
 export const heightOf = (box) => box.bottom - box.top;
 
 export const sharedWidth = (a, b) => Math.min(a.right, b.right) - Math.max(a.left, b.left);

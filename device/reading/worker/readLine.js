@@ -1,27 +1,10 @@
-import { cutColumns, findGap } from "./cutLine.js";
-import { sumOf, widthOf } from "./numbers.js";
+import { clamp, widthOf } from "./numbers.js";
+import { cutColumns, findGaps, findSpaceNear } from "./strips.js";
+import { judgeWord, meritOf, pickBetter } from "./words.js";
 
 const SAME_SCRIPT = { eng: "uzb", rus: "uzb_cyrl", uzb_cyrl: "rus", uzb: "eng" };
-const UZBEK_LETTER = /[қғҳў]|[og]['‘’]\p{L}/iu;
-const GARBLED = /\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}|\p{L}[^\p{L}'‘’.\-/]+\p{L}|\d\p{Ll}{3}/u;
 const PATIENCE = 4;
-
-const countLetters = (text) => text.match(/\p{L}/gu)?.length ?? 0;
-
-function judge(word, model, language) {
-  const bare = word.text.replace(/^[^\p{L}\p{N}]+|[^\p{L}\p{N}]+$/gu, "");
-  const letters = countLetters(bare);
-  const isKnown = letters >= 3 && bare.split("-").every((part) => part && model.knows(part));
-  const isGarbled = GARBLED.test(bare);
-  const merit =
-    word.confidence + (isKnown ? 6 * Math.min(letters - 2, 5) : 0) - (isGarbled ? 15 : 0);
-  const isSure = letters === 0 ? word.confidence >= 80 : isKnown && merit >= 97;
-  return { ...word, bare, letters, language, isKnown, isSure, merit };
-}
-
-const meritOf = (words) =>
-  sumOf(words, (word) => word.merit * word.text.length) /
-  (sumOf(words, (word) => word.text.length) || 1);
+const SCRIPT_FAVOUR = 8;
 
 /** The stretches of a line between its sure words, as `[first, afterLast]`, last first. */
 function findDoubts(words) {
@@ -34,23 +17,15 @@ function findDoubts(words) {
   return doubts.reverse();
 }
 
-/** Two readings of one stretch, joined: between the spaces that both see, the better one. */
-function pickBetter(words, others) {
-  const groups = [];
-  for (const word of [...words, ...others].sort((a, b) => a.left - b.left)) {
-    if (!groups.length || word.left >= groups.at(-1).right - 6)
-      groups.push({ right: 0, words: [] });
-    groups.at(-1).right = Math.max(groups.at(-1).right, word.right);
-    groups.at(-1).words.push(word);
+async function mendDoubts(words, mend) {
+  const mended = [...words];
+  for (const [first, afterLast] of findDoubts(words)) {
+    mended.splice(first, afterLast - first, ...(await mend(words.slice(first, afterLast))));
   }
-  const leaning = 0.25 * (meritOf(others) - meritOf(words));
-  return groups.flatMap((group) => {
-    const [held, offered] = [words, others].map((all) =>
-      all.filter((word) => group.words.includes(word))
-    );
-    return meritOf(offered) + leaning > meritOf(held) + 2 ? offered : held;
-  });
+  return mended;
 }
+
+const spanOf = (words) => ({ left: words[0].left, right: words.at(-1).right });
 
 /**
  * Reads the lines of one picture. Each line goes to the model that has read most of the picture so
@@ -60,64 +35,88 @@ export function createLineReader(tesseract) {
   const wins = { eng: 0, rus: 0, uzb_cyrl: 0, uzb: 0 };
   const tries = { ...wins };
   const ranked = () => Object.keys(wins).sort((a, b) => wins[b] - wins[a]);
-  const isPromising = (language) => wins[language] > 0 || tries[language] < PATIENCE;
+  const isPromising = (language) => tries[language] < PATIENCE + wins[language];
+  const winsOfScript = (language) => wins[language] + wins[SAME_SCRIPT[language]];
 
-  async function readWith(language, strip, from = 0, to = strip.width) {
+  async function readWith(language, strip, { left, right }) {
+    if (right <= left) return [];
     const model = await tesseract.model(language);
-    const part = cutColumns(strip, from, to);
+    const part = cutColumns(strip, left, right);
     const words = model.read(part);
     // The engine's word boxes are loose, so words are parted at the real blanks near them.
-    const edges = words.map(({ left }, index) =>
-      index === 0 ? from : findGap(strip, part.offset + left - 14, part.offset + left + 5)
+    const edges = words.map((word, index) =>
+      index === 0 ? left : clamp(findSpaceNear(strip, part.offset + word.left), left, right)
     );
     return words.map((word, index) =>
-      judge({ ...word, left: edges[index], right: edges[index + 1] ?? to }, model, language)
+      judgeWord({ ...word, left: edges[index], right: edges[index + 1] ?? right }, model)
     );
   }
 
-  async function readAgain(strip, doubted, isAlone) {
-    const span = { left: doubted[0].left, right: doubted.at(-1).right };
-    const longest = Math.max(...doubted.map(({ bare }) => bare.length));
-    if (
-      widthOf(span) < 12 ||
-      (!isAlone && longest < 3 && (widthOf(span) < 40 || meritOf(doubted) > 75))
-    )
-      return doubted;
-    let words = doubted;
-    const offer = async (language) => {
-      if (longest >= 4) tries[language]++;
-      words = pickBetter(words, await readWith(language, strip, span.left, span.right));
-    };
-    const first = doubted[0].language;
-    const otherScript = ranked().find((each) => each !== first && each !== SAME_SCRIPT[first]);
-    if (isPromising(otherScript) || meritOf(words) < 80) await offer(otherScript);
-    const unsure = words.filter((word) => !word.isSure && word.letters >= 3);
-    for (const language of new Set(unsure.map((word) => SAME_SCRIPT[word.language]))) {
-      if (isPromising(language)) await offer(language);
-    }
-    return words;
+  async function offer(language, strip, words) {
+    if (words.some(({ letters, merit }) => letters >= 4 && merit >= 40)) tries[language]++;
+    const held = words[0].language;
+    const [forIt, against] = [language, held].map((each) =>
+      SAME_SCRIPT[held] === language ? wins[each] : winsOfScript(each)
+    );
+    const favour = (SCRIPT_FAVOUR * (forIt - against)) / (forIt + against + 5);
+    return pickBetter(words, await readWith(language, strip, spanOf(words)), favour);
   }
 
-  async function readLine(strip, language = ranked()[0]) {
-    const words = await readWith(language, strip);
-    for (const [first, afterLast] of findDoubts(words)) {
-      const doubted = words.slice(first, afterLast);
-      words.splice(
-        first,
-        doubted.length,
-        ...(await readAgain(strip, doubted, doubted.length === words.length))
-      );
+  function tryOtherScript(strip, words) {
+    const [{ language }] = words;
+    const other = ranked().find((each) => each !== language && each !== SAME_SCRIPT[language]);
+    if (words.some(({ bare }) => bare.length >= 3)) {
+      return isPromising(other) || meritOf(words) < 80 ? offer(other, strip, words) : words;
+    }
+    const isPossible = winsOfScript(other) > 0 || winsOfScript(language) === 0;
+    const isWideEnough = widthOf(spanOf(words)) >= (isPossible ? 10 : 50);
+    return isWideEnough && meritOf(words) < (isPossible ? 90 : 60)
+      ? offer(other, strip, words)
+      : words;
+  }
+
+  function trySameScript(strip, words) {
+    const longest = words.reduce((a, b) => (b.letters > a.letters ? b : a));
+    const sibling = SAME_SCRIPT[longest.language];
+    if (longest.letters < (wins[longest.language] > 4 * wins[sibling] ? 4 : 3)) return words;
+    // The model for Latin Uzbek takes twice as long as the others, so it is spared the noise.
+    const isWorthIt =
+      sibling === "uzb"
+        ? isPromising(sibling) && (wins.uzb > 0 || longest.merit >= 15)
+        : isPromising(sibling) || longest.merit < 85;
+    return isWorthIt ? offer(sibling, strip, words) : words;
+  }
+
+  /** Headlines are often set so tight that a model misses the space between two words. */
+  async function tryParting(strip, words) {
+    const [{ language, letters, left, right }] = words;
+    if (words.length > 1 || letters < 7) return words;
+    const [widest, next] = findGaps(strip, left + 10, right - 10);
+    if (!next || widest.width < Math.max(4, next.width + 2, 1.5 * next.width)) return words;
+    const parts = [
+      ...(await readWith(language, strip, { left, right: widest.middle })),
+      ...(await readWith(language, strip, { left: widest.middle, right }))
+    ];
+    const isWord = ({ text, letters, isSure, merit }) =>
+      /^\p{L}/u.test(text) && (letters > 2 ? isSure : merit >= 88);
+    const areTwoWords =
+      parts.length === 2 && parts.every(isWord) && parts[0].bare === parts[0].text;
+    return areTwoWords && meritOf(parts) > meritOf(words) + 10 ? parts : words;
+  }
+
+  return async function readLine(strip, language = ranked()[0]) {
+    let words = await readWith(language, strip, { left: 0, right: strip.width });
+    for (const mend of [tryOtherScript, trySameScript, tryParting]) {
+      words = await mendDoubts(words, (doubted) => mend(strip, doubted));
     }
     // Without their hooks and breves many Uzbek words are Russian ones, which raise no doubt.
-    const isUzbek = words.some(
-      (word) => word.language === "uzb_cyrl" && UZBEK_LETTER.test(word.text)
-    );
-    if (language === "rus" && isUzbek && words.some((word) => word.language === "rus"))
+    const isUzbek = words.some(({ text, merit }) => /[қғҳў]/i.test(text) && merit >= 80);
+    if (isUzbek && language !== "uzb_cyrl" && words.some((word) => word.language === "rus")) {
       return readLine(strip, "uzb_cyrl");
-    for (const word of words)
+    }
+    for (const word of words) {
       if (word.isSure && word.letters >= 4) wins[word.language] += word.letters;
+    }
     return words;
-  }
-
-  return readLine;
+  };
 }

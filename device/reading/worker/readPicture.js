@@ -1,31 +1,31 @@
 import { MAX_TEXT_LENGTH } from "../../../constants/limits.js";
 import { cutLine } from "./cutLine.js";
 import { findLines } from "./findLines.js";
-import { heightOf, sharedHeight, sumOf } from "./numbers.js";
+import { heightOf, middleOf, quantile, sharedHeight, sumOf } from "./numbers.js";
 import { createLineReader } from "./readLine.js";
+import { toText } from "./toText.js";
 
 const BAND_HEIGHT = 3200;
 const BAND_OVERLAP = 200;
+const MOST_LINES_IN_A_BAND = 400;
+const MOST_FRUITLESS_LINES = 25;
 
-function withoutNoise(words, line) {
-  const isSolid = ({ bare, merit }) => bare.length >= 2 && merit >= (bare.length > 3 ? 60 : 78);
-  const isPlainlyText = line.isOnPlain && line.count >= 5 && line.order >= 0.8;
-  const isReadable = (word) => word.bare.length >= 4 && isPlainlyText;
-  if (!words.some((word) => isSolid(word) || isReadable(word))) return [];
-  return words.filter(
-    (word) =>
-      isReadable(word) ||
-      word.merit >= (word.bare.length > 2 || /\d/.test(word.bare) ? 30 : word.bare ? 55 : 85)
-  );
-}
-
-const spell = ({ text, language }) =>
-  language === "uzb" ? text.replace(/([og])['‘’`]/gi, "$1ʻ") : text;
+// Ordinary lines go first: they show the picture's languages surely and at little cost.
+const oddnessOf = (line) =>
+  Math.abs(Math.log(line.count / 18)) + (line.isOnPlain ? 0 : 120 / line.sharpness);
 
 /** Lines side by side, such as an item and its price, become one row of text. */
 function toRows(lines) {
+  const lean = quantile(
+    lines.map(({ slope }) => slope),
+    0.5
+  );
+  const upright = lines.map((line) => {
+    const drop = lean * middleOf(line);
+    return { ...line, top: line.top - drop, bottom: line.bottom - drop };
+  });
   const rows = [];
-  for (const line of lines.sort((a, b) => a.bottom - b.bottom)) {
+  for (const line of upright.sort((a, b) => a.bottom - b.bottom)) {
     const [first] = rows.at(-1) ?? [];
     const isBeside =
       first && sharedHeight(first, line) > 0.6 * Math.min(heightOf(first), heightOf(line));
@@ -55,11 +55,12 @@ export async function readPicture(tesseract, picture, onProgress) {
       const middle = top + (line.top + line.bottom) / 2;
       return middle >= start && middle < start + BAND_HEIGHT;
     });
-    // Long lines show best which languages the picture is in.
-    for (const line of lines.sort((a, b) => b.count - a.count)) {
-      line.text = withoutNoise(await readLine(cutLine(band, line)), line)
-        .map(spell)
-        .join(" ");
+    lines.sort((a, b) => oddnessOf(a) - oddnessOf(b));
+    let fruitless = 0;
+    for (const line of lines.slice(0, MOST_LINES_IN_A_BAND)) {
+      if (!line.isOnPlain && fruitless >= MOST_FRUITLESS_LINES) continue;
+      line.text = toText(await readLine(cutLine(band, line)), line);
+      if (!line.isOnPlain && !line.text) fruitless++;
       onProgress();
     }
     rows.push(...toRows(lines.filter(({ text }) => text)));

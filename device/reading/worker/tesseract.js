@@ -1,6 +1,4 @@
-import relaxedSimdCore from "tesseract.js-core/tesseract-core-relaxedsimd-lstm.js";
-import simdCore from "tesseract.js-core/tesseract-core-simd-lstm.js";
-import { relaxedSimd } from "wasm-feature-detect";
+import startCore from "tesseract.js-core/tesseract-core-simd-lstm.js";
 
 const LSTM_ONLY = 1;
 const RAW_LINE = 13;
@@ -23,10 +21,8 @@ const parseWords = (table) =>
 
 /** Starts the engine. `loadFile(name)` gives its parts, and a language only once it is needed. */
 export async function startTesseract(loadFile) {
-  const [start, binary] = (await relaxedSimd())
-    ? [relaxedSimdCore, "tesseract-core-relaxedsimd-lstm.wasm"]
-    : [simdCore, "tesseract-core-simd-lstm.wasm"];
-  const core = await start({ wasmBinary: await loadFile(binary), print() {}, printErr() {} });
+  const wasmBinary = await loadFile("tesseract-core-simd-lstm.wasm");
+  const core = await startCore({ wasmBinary, print() {}, printErr() {} });
   const models = new Map();
 
   async function loadModel(language) {
@@ -38,6 +34,7 @@ export async function startTesseract(loadFile) {
     api.SetPageSegMode(RAW_LINE);
     api.SetVariable("tessedit_do_invert", "0");
     return {
+      language,
       knows: (word) => api.IsValidWord(word) > 0,
       read(line) {
         core.FS.writeFile("/input", toPgm(line));
