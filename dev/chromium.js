@@ -12,6 +12,23 @@ const QUIET_NETWORK = [
   "--no-first-run"
 ];
 
+// Each window would otherwise spend a second on an address bar that nobody sees. The flag replaces
+// Playwright's own, so the features after the first two repeat those that it turns off.
+const FEATURES_OFF = [
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "AimEnabled",
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch"
+];
+
 function findChromium() {
   const named = process.env.CHROMIUM;
   const folders = (process.env.PATH ?? "").split(path.delimiter);
@@ -30,7 +47,7 @@ function findChromium() {
 export async function launchChromium({ args = [], ...options } = {}) {
   return chromium.launch({
     executablePath: findChromium(),
-    args: ["--disable-gpu", ...QUIET_NETWORK, ...args],
+    args: ["--disable-gpu", `--disable-features=${FEATURES_OFF}`, ...QUIET_NETWORK, ...args],
     ...options
   });
 }

@@ -5,23 +5,6 @@ import { createTestDatabase } from "../../support/database.js";
 const LINGER = 200;
 const ONLY_LOOPBACK = "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1";
 
-// Each window would otherwise spend a second on an address bar that nobody sees. The flag replaces
-// Playwright's own, so the features after the first two repeat those that it turns off.
-const FEATURES_OFF = [
-  "WebUIOmniboxPopup",
-  "WebUIOmniboxAimPopup",
-  "AimEnabled",
-  "AvoidCorsURLLoaderRestartOnRedirect",
-  "AvoidUnnecessaryBeforeUnloadCheckSync",
-  "DestroyProfileOnBrowserClose",
-  "LensOverlay",
-  "MediaRouter",
-  "NetworkTimeServiceQuerying",
-  "OptimizationHints",
-  "PaintHolding",
-  "PreconnectToSearch"
-];
-
 let opening;
 let borrowers = 0;
 let closing;
@@ -30,7 +13,7 @@ async function open() {
   const database = await createTestDatabase();
   try {
     const [browser, sorter] = await Promise.all([
-      launchChromium({ args: [ONLY_LOOPBACK, `--disable-features=${FEATURES_OFF}`] }),
+      launchChromium({ args: [ONLY_LOOPBACK] }),
       createSorter()
     ]);
     return { database, browser, sorter };
