@@ -51,6 +51,7 @@ test("dark mode, buttons, faint print, links, leaning text and numbers are read"
   assertReads([
     ["Coffee after the walk?", "background:#111;color:#eee"],
     ["Добавить в корзину", "margin:12px;border-radius:22px;background:#7000ff;color:#fff"],
+    ["2 шт."],
     ["Delivered on Monday", "font-size:10px;color:#bbb"],
     ["Happy shopping", "color:#06c;text-decoration:underline"],
     [

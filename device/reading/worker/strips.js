@@ -1,7 +1,6 @@
 // A strip is one line of text, black on white: `{ pixels, width, height }`.
 const FAINTEST_INK = 200;
 const DEEPEST_INTRUSION = 6;
-const MARGIN = 1;
 
 function hasInk({ pixels, width, height }, column) {
   for (let row = 6; row < height - 5; row++) {
@@ -68,11 +67,13 @@ export function findSpaceNear(strip, column) {
 export function cutColumns(strip, from, to) {
   while (to - from > 4 && !hasInk(strip, from) && !hasInk(strip, from + 1)) from++;
   while (to - from > 4 && !hasInk(strip, to - 1) && !hasInk(strip, to - 2)) to--;
-  const width = to - from + 2 * MARGIN;
+  // With no run-up, the first character of a very short line is lost.
+  const margin = to - from < 64 ? 3 : 1;
+  const width = to - from + 2 * margin;
   const pixels = new Uint8ClampedArray(width * strip.height).fill(255);
   for (let row = 0; row < strip.height; row++) {
     const start = row * strip.width;
-    pixels.set(strip.pixels.subarray(start + from, start + to), row * width + MARGIN);
+    pixels.set(strip.pixels.subarray(start + from, start + to), row * width + margin);
   }
-  return { pixels, width, height: strip.height, offset: from - MARGIN };
+  return { pixels, width, height: strip.height, offset: from - margin };
 }

@@ -28,8 +28,21 @@ function isSolid({ text, bare, letters, merit, confidence }, line) {
   return letters >= 3 && merit >= 75 && confidence >= needed;
 }
 
+/** The engine is seldom sure of the space in "1 кг", but a character for each mark is proof too. */
+function isAmount(words, line) {
+  const text = words.map((word) => word.text).join("");
+  const characters = text.replace(/[.,]/g, "").length;
+  return (
+    line.isOnPlain &&
+    line.order === 1 &&
+    characters === line.count &&
+    /^\d[\d.,]*\p{Ll}{1,3}\.?$/u.test(text)
+  );
+}
+
 /** A line's text, without what the models made of icons and of patterns in photos. */
 export function toText(words, line) {
+  if (isAmount(words, line)) return words.map(spell).join(" ");
   const isPlainlyText = line.isOnPlain && line.count >= 5 && line.order >= 0.8;
   const isReadable = ({ bare }) => isPlainlyText && bare.length >= 4 && !STUTTER.test(bare);
   const isEvidence = (word) =>
