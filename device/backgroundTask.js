@@ -1,10 +1,11 @@
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
+import { withCodedFailures } from "./failures.js";
 
 const NAME = "sandiq-upkeep";
 const SHORTEST_INTERVAL_MINUTES = 15;
 
-export default {
+export default withCodedFailures({
   define: (run) =>
     defineTask(NAME, async () => {
       try {
@@ -15,4 +16,4 @@ export default {
       }
     }),
   schedule: () => registerTaskAsync(NAME, { minimumInterval: SHORTEST_INTERVAL_MINUTES })
-};
+});

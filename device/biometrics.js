@@ -1,6 +1,6 @@
 import { AuthenticationType, supportedAuthenticationTypesAsync } from "expo-local-authentication";
 import * as SecureStore from "expo-secure-store";
-import { failingAs } from "./failures.js";
+import { failingAs, withCodedFailures } from "./failures.js";
 
 // A guarded keychain item, unlike authenticateAsync, notices a newly enrolled finger or face. It has
 // a service of its own, so that such a change costs no other item its key.
@@ -11,7 +11,7 @@ const guarded = (key, prompt) => ({
   ...(prompt && { authenticationPrompt: prompt })
 });
 
-export default {
+export default withCodedFailures({
   async kind() {
     if (!SecureStore.canUseBiometricAuthentication()) return null;
     const types = await supportedAuthenticationTypesAsync();
@@ -23,4 +23,4 @@ export default {
   read: (key, prompt) =>
     failingAs("declined", () => SecureStore.getItemAsync(key, guarded(key, prompt))),
   remove: (key) => failingAs("save_failed", () => SecureStore.deleteItemAsync(key, guarded(key)))
-};
+});

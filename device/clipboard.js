@@ -1,7 +1,8 @@
 import { setStringAsync } from "expo-clipboard";
+import { withCodedFailures } from "./failures.js";
 
-export default {
+export default withCodedFailures({
   async copy(text) {
     await setStringAsync(text);
   }
-};
+});

@@ -4,7 +4,8 @@ import withNativeObjects from "./withNativeObjects.js";
 
 const NEARLY_FULL = 50e6;
 
-export const freeBytes = () => Paths.availableDiskSpace;
+// iOS gives null when it cannot tell, and then only a write can.
+export const freeBytes = () => Paths.availableDiskSpace ?? Infinity;
 
 /** iOS words its errors in the owner's language, so a full disk is told by looking at it. */
 export const saving = (work) =>

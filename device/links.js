@@ -1,7 +1,7 @@
 import { openSettings, openURL } from "expo-linking";
-import { failingAs } from "./failures.js";
+import { withCodedFailures } from "./failures.js";
 
-export default {
-  open: (url) => failingAs("phone_failed", () => openURL(url)),
-  openSettings: () => failingAs("phone_failed", openSettings)
-};
+export default withCodedFailures({
+  open: (url) => openURL(url),
+  openSettings: () => openSettings()
+});

@@ -1,5 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { SECOND } from "../constants/time.js";
+import { withCodedFailures } from "./failures.js";
 import { isIOS, untilEnded } from "./system.js";
 
 const CHANNEL = "capsules";
@@ -15,7 +16,7 @@ Notifications.setNotificationHandler({
   })
 });
 
-export default {
+export default withCodedFailures({
   // iOS keeps the nearest 64.
   limit: 60,
 
@@ -71,4 +72,4 @@ export default {
     });
     return untilEnded(Notifications.addNotificationResponseReceivedListener(passOn));
   }
-};
+});

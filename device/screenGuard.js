@@ -1,6 +1,7 @@
 import * as ScreenCapture from "expo-screen-capture";
 import pLimit from "p-limit";
 import appState from "./appState.js";
+import { withCodedFailures } from "./failures.js";
 import { isIOS } from "./system.js";
 
 const FULL_BLUR = 1;
@@ -29,7 +30,7 @@ async function lowerIfSafe() {
 // If lowering fails, the next change of state tries again.
 appState.subscribe(() => inTurn(lowerIfSafe).catch(() => {}));
 
-export default {
+export default withCodedFailures({
   protect() {
     isWanted = true;
     return inTurn(raise);
@@ -38,4 +39,4 @@ export default {
     isWanted = false;
     return inTurn(lowerIfSafe);
   }
-};
+});

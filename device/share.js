@@ -1,7 +1,7 @@
 import { shareAsync } from "expo-sharing";
 import Share from "react-native-share";
 import { saving, writeWhole } from "./disk.js";
-import { failingAs } from "./failures.js";
+import { withCodedFailures } from "./failures.js";
 import fileNameFor from "./photos/fileNameFor.js";
 import { readBytes } from "./photos/originals.js";
 import { withTemporaryFiles } from "./photos/temporaryFiles.js";
@@ -22,18 +22,16 @@ async function copyAndOffer(items, addressFor) {
   await (urls.length === 1 ? shareAsync(urls[0]) : Share.open({ urls, failOnCancel: false }));
 }
 
-export default {
+export default withCodedFailures({
   async photos(items) {
     // A second sheet can crash an iPad.
     if (isSharing || !items.length) return;
     isSharing = true;
     try {
       // The copies stay for now: the other app may read them after the sheet has closed.
-      await failingAs("phone_failed", () =>
-        withTemporaryFiles((addressFor) => copyAndOffer(items, addressFor), { keep: true })
-      );
+      await withTemporaryFiles((addressFor) => copyAndOffer(items, addressFor), { keep: true });
     } finally {
       isSharing = false;
     }
   }
-};
+});

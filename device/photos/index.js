@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import { addListener } from "expo-media-library";
-import { failingAs } from "../failures.js";
+import { withCodedFailures } from "../failures.js";
 import { untilEnded } from "../system.js";
 import { access, pickMore, requestAccess } from "./access.js";
 import { add, confirmsRemoval, removalLimit, remove } from "./changes.js";
@@ -9,7 +9,7 @@ import { isInCloud, isLive, readBytes, size } from "./originals.js";
 import { sweepTemporaryFiles } from "./temporaryFiles.js";
 import { sweepThumbnails, thumbnail } from "./thumbnails.js";
 
-export default {
+export default withCodedFailures({
   access,
   requestAccess,
   pickMore,
@@ -28,10 +28,9 @@ export default {
   remove,
   confirmsRemoval,
   removalLimit,
-  clearCaches: () =>
-    failingAs("phone_failed", async () => {
-      await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
-      sweepTemporaryFiles();
-      sweepThumbnails();
-    })
-};
+  async clearCaches() {
+    sweepTemporaryFiles();
+    sweepThumbnails();
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  }
+});

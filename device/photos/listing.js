@@ -1,7 +1,6 @@
 import { AssetField, MediaType, Query } from "expo-media-library";
 import { getAssetsAsync } from "expo-media-library/legacy";
 import pLimit from "p-limit";
-import { failingAs } from "../failures.js";
 import { isIOS } from "../system.js";
 import withNativeObjects from "../withNativeObjects.js";
 import { hasAccess } from "./access.js";
@@ -27,8 +26,7 @@ const toAsset = (row) => ({
 });
 
 // Without access iOS would raise its permission prompt, and Android reject or list nothing.
-const ifAllowed = (query, otherwise) =>
-  failingAs("phone_failed", async () => ((await hasAccess()) ? query() : otherwise));
+const ifAllowed = async (query, otherwise) => ((await hasAccess()) ? query() : otherwise);
 
 async function listPage({ by, offset, limit }) {
   const rows = await withNativeObjects((hold) => {

@@ -136,6 +136,13 @@ test("sign-in goes to the build's server and comes back to the app, with PKCE", 
   });
 });
 
+test("a failure with no code of its own is phone_failed", async () => {
+  failOnce(expoModules.ExpoNotificationScheduler, "getAllScheduledNotificationsAsync", "Busy");
+  failOnce(expoModules.ExpoMediaLibraryNext, "getPermissionsAsync", "React context is lost");
+  await rejectsWith("phone_failed", services.notifications.pendingIds());
+  await rejectsWith("phone_failed", services.photos.access());
+});
+
 test("haptics never reject", async () => {
   failOnce(expoModules.ExpoHaptics, "selectionAsync", "A haptics engine is not available");
   await expect(services.haptics.select()).resolves.toBeUndefined();

@@ -52,7 +52,7 @@ function launchEntry(phone) {
   return settle();
 }
 
-test("the production entry leads a new owner to their photos and through every tab", async () => {
+test("the production entry leads a new owner to a photo and through every tab", async () => {
   jest.useFakeTimers();
   const errors = jest.spyOn(console, "error");
   const warnings = jest.spyOn(console, "warn").mockImplementation();
@@ -68,6 +68,11 @@ test("the production entry leads a new owner to their photos and through every t
   expect(phone.prompts.shown).toEqual([]);
   await press("button", common.continue);
   expect(screen.getAllByTestId("photo")).toHaveLength(3);
+
+  fireEvent.press(screen.getAllByTestId("photo")[0]);
+  await settle();
+  expect(screen.getByTestId("pager")).toBeOnTheScreen();
+  await press("button", common.back);
 
   for (const tab of ["screenshots", "cleanup", "capsules", "vault"]) {
     await press("tab", common.tabs[tab]);

@@ -31,7 +31,7 @@ const toPending = ({ identifier, content, trigger }) => ({
   body: content.body
 });
 
-/** The real adapters over the fake native side, behind those controls of the simulated phone that tests of both use. */
+/** The real adapters over the fake native side, with the simulated phone's main controls. */
 export default function createFakePhone({ profile }) {
   resetSystem();
   resetDisk();
