@@ -6,7 +6,8 @@ export const delayTints = { week: colors.peach, month: paints.turquoise, year: "
 export const capsulePaints = {
   glow: "#FFF3C9",
   ray: "#FFD47A",
-  silk: "#F7B955",
+  silk: "#2F7F7D",
+  hollow: "#55212A",
   plank: "#C99868",
   plankEdge: "#9F6F47",
   tape: "#E9B3B6"

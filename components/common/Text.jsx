@@ -4,8 +4,9 @@ import colors from "../../constants/colors.js";
 import { space } from "../../constants/layout.js";
 import type, { fonts } from "../../constants/type.js";
 
-// Caveat has no U+02BB.
-const inCaveat = (part) => (typeof part === "string" ? part.replaceAll("ʻ", "‘") : part);
+// Caveat has no U+02BB, and sets U+02BC so wide that it splits its word.
+const inCaveat = (part) =>
+  typeof part === "string" ? part.replaceAll("ʻ", "‘").replaceAll("ʼ", "’") : part;
 
 /** `variant` is a name in constants/type.js, and `color` one in constants/colors.js. */
 export default function Text({

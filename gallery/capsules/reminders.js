@@ -38,7 +38,7 @@ export default function createReminders(context, shelf) {
   }
 
   async function bringInStep() {
-    if (isClosed || !store.lengthOf(shelf.records)) return;
+    if (isClosed) return;
     areOff.value = !(await notifications.allowed());
     const pending = (await notifications.pendingIds()).filter((id) => id.startsWith(ownerKey));
     const nearest = shelf.inState("sealed").slice(0, notifications.limit);

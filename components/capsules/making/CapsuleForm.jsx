@@ -4,7 +4,6 @@ import { MAX_CAPSULE_PHOTOS } from "../../../constants/limits.js";
 import { useCollection } from "../../../contexts/CollectionContext.js";
 import useAction from "../../../contexts/useAction.js";
 import useAndroidBack from "../../../contexts/useAndroidBack.js";
-import { DELAYS } from "../../../gallery/capsules/dueDate.js";
 import { isNoteTooLong } from "../../../gallery/capsules/limits.js";
 import Button from "../../common/Button.jsx";
 import Footer from "../../common/Footer.jsx";
@@ -24,7 +23,8 @@ export default function CapsuleForm({ givenIds, onSealed }) {
   const { capsules, library } = useCollection();
   const [photoIds, setPhotoIds] = useState(() => [...new Set(givenIds)].filter(library.isVisible));
   const [note, setNote] = useState("");
-  const [delay, setDelay] = useState(DELAYS[0]);
+  // None at first, or a double tap on Next would seal it.
+  const [delay, setDelay] = useState(null);
   const [place, setPlace] = useState(photoIds.length ? 1 : 0);
   const step = STEPS[place];
 
@@ -64,7 +64,13 @@ export default function CapsuleForm({ givenIds, onSealed }) {
       {step === "note" ? (
         <Button label={t("common:next")} disabled={isNoteTooLong(note)} onPress={stepOn} />
       ) : (
-        <Button icon="lock-outline" label={t("seal")} busy={isSealing} onPress={seal} />
+        <Button
+          icon="lock-outline"
+          label={t("seal")}
+          busy={isSealing}
+          disabled={!delay}
+          onPress={seal}
+        />
       )}
     </Footer>
   );

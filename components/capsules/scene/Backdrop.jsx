@@ -44,7 +44,7 @@ function Light() {
 export default function Backdrop({ time, staging, delay }) {
   const turning = useAnimatedStyle(() => {
     const lit = slowing(during(time.get(), CUES.light));
-    return { transform: [{ rotate: `${18 * lit}deg` }, { scale: 1 + 0.08 * lit }] };
+    return { transform: [{ rotate: `${18 * lit}deg` }, { scale: 1 + 0.03 * lit }] };
   });
   const shining = useAnimatedStyle(() => {
     const lit = slowing(during(time.get(), CUES.light));

@@ -6,7 +6,7 @@ import { CHEST_SIDE, HINGE } from "../../common/mascot/Chest.jsx";
 import Face from "../../common/mascot/Face.jsx";
 import Lid from "../../common/mascot/Lid.jsx";
 import { Padlock } from "../../common/mascot/trinkets.jsx";
-import Lining, { LINING_HEIGHT } from "./Lining.jsx";
+import Inside, { LID_RISE, Rim } from "./Inside.jsx";
 import { CUES, during, overshooting, slowing, smoothly } from "./script.js";
 
 const RATTLES = 3;
@@ -29,7 +29,7 @@ export default function OpeningChest({ time, staging: { shutChest, openChest }, 
   const descent = openChest.y - shutChest.top - shutChest.height / 2;
   const shrinking = openChest.side / shutChest.width;
   const hinged = { transformOrigin: [shutChest.width / 2, HINGE[1] * unit, 0] };
-  const raised = useDerivedValue(() => overshooting(during(time.get(), CUES.lid)));
+  const raised = useDerivedValue(() => overshooting(during(time.get(), CUES.lid) ** 2));
 
   const pose = useAnimatedStyle(() => {
     const shaken = Math.PI * during(time.get(), CUES.shake);
@@ -42,15 +42,12 @@ export default function OpeningChest({ time, staging: { shutChest, openChest }, 
       ]
     };
   });
-  const lining = useAnimatedStyle(() => ({
+  const inside = useAnimatedStyle(() => ({
     transform: [{ scaleY: Math.max(0.01, raised.get()) }]
   }));
   // As the lid swings back its front edge rises, and its dome is seen ever more edge on.
   const lid = useAnimatedStyle(() => ({
-    transform: [
-      { translateY: -LINING_HEIGHT * unit * raised.get() },
-      { scaleY: 1 - 0.5 * raised.get() }
-    ]
+    transform: [{ translateY: -LID_RISE * unit * raised.get() }, { scaleY: 1 - 0.5 * raised.get() }]
   }));
   const whileShut = useAnimatedStyle(() => ({ opacity: raised.get() < 0.4 ? 1 : 0 }));
   const onceOpen = useAnimatedStyle(() => ({ opacity: raised.get() < 0.4 ? 0 : 1 }));
@@ -70,8 +67,8 @@ export default function OpeningChest({ time, staging: { shutChest, openChest }, 
   return (
     <>
       <Animated.View aria-hidden style={[styles.half, shutChest, pose]}>
-        <Layer style={[hinged, lining]}>
-          <Lining />
+        <Layer style={[hinged, inside]}>
+          <Inside />
         </Layer>
         <Layer style={[hinged, lid]}>
           <Lid />
@@ -87,6 +84,7 @@ export default function OpeningChest({ time, staging: { shutChest, openChest }, 
         </Layer>
         <Layer style={onceOpen}>
           <Face mood="open" />
+          <Rim />
         </Layer>
         <Layer style={[hinged, lid, whileShut]}>
           <Lid />

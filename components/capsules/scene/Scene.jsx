@@ -44,8 +44,8 @@ export default function Scene({ time, staging, photoIds, delay, endsShut, onOpen
               />
             ))}
           </View>
+          <Sparks time={time} chest={openChest} reach={width} />
         </OpeningChest>
-        <Sparks time={time} chest={openChest} reach={width} />
       </View>
     </View>
   );

@@ -6,9 +6,9 @@ import { Sparkle } from "../../common/mascot/trinkets.jsx";
 import { wobble } from "../../paper/byHand.js";
 import { CUES, during, slowing } from "./script.js";
 
-const SIDE = 26;
+const SIDE = 30;
 const FILLS = [paints.brass, colors.rose, paints.turquoise, paints.oldBrass];
-const FLEETING = 12;
+const FLEETING = 16;
 
 // Where each one flies to from the chest's mouth, in stage widths. A few stay there.
 const SPARKS = [

@@ -4,17 +4,17 @@ import { clamp, Easing } from "react-native-reanimated";
 export const CUES = {
   shake: [350, 950],
   lock: [950, 1300],
-  lowering: [1200, 1850],
-  lid: [1400, 1900],
-  light: [1500, 2400],
-  sparks: [1550, 3200],
-  prints: [1850, 3500],
-  note: [3000, 3700]
+  lid: [1150, 1750],
+  lowering: [1600, 2150],
+  light: [1900, 2700],
+  sparks: [2000, 3700],
+  prints: [2100, 3750],
+  note: [3300, 3900]
 };
 
 export const OPENING = { from: 0, to: CUES.note[1], duration: CUES.note[1] };
 /** Sealing is the opening played backwards, and faster. */
-export const SEALING = { from: CUES.note[1], to: CUES.shake[0], duration: 2100 };
+export const SEALING = { from: CUES.prints[1], to: CUES.shake[0], duration: 2200 };
 /** A chest that is not due only rattles its lock. */
 export const NUDGE = { from: 0, to: CUES.shake[1], duration: CUES.shake[1] };
 

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 
 const WIDEST = 460;
-const MOUTH_DEPTH = 1.08;
+const MOUTH_DEPTH = 1.12;
 
 // Where the prints settle, by how many there are: centre x and y, the room's width and height, all
 // in stage widths, and a tilt in degrees. The first lies on top.
@@ -14,21 +14,21 @@ const SPREADS = [
   ],
   [
     [0.5, 0.62, 0.66, 0.56, -2],
-    [0.29, 0.26, 0.5, 0.46, -9],
-    [0.71, 0.27, 0.5, 0.46, 8]
+    [0.3, 0.27, 0.5, 0.46, -9],
+    [0.7, 0.28, 0.5, 0.46, 8]
   ],
   [
     [0.31, 0.26, 0.54, 0.48, -6],
     [0.7, 0.69, 0.52, 0.46, 5],
-    [0.73, 0.31, 0.48, 0.46, 8],
-    [0.27, 0.66, 0.48, 0.46, -8]
+    [0.72, 0.31, 0.48, 0.46, 8],
+    [0.28, 0.66, 0.48, 0.46, -8]
   ],
   [
-    [0.5, 0.49, 0.6, 0.54, -2],
-    [0.27, 0.22, 0.47, 0.4, -8],
-    [0.73, 0.21, 0.47, 0.4, 7],
-    [0.27, 0.77, 0.47, 0.4, 6],
-    [0.73, 0.76, 0.47, 0.4, -7]
+    [0.5, 0.47, 0.6, 0.5, -2],
+    [0.28, 0.24, 0.47, 0.4, -8],
+    [0.72, 0.23, 0.47, 0.4, 7],
+    [0.27, 0.74, 0.47, 0.4, 6],
+    [0.73, 0.73, 0.47, 0.4, -7]
   ]
 ];
 
@@ -45,7 +45,7 @@ function stage(width, count) {
 
   return {
     width,
-    openHeight: 1.3 * width,
+    openHeight: 1.32 * width,
     shutHeight: width,
     medallion: square(0.5, 0.94),
     light: square(MOUTH_DEPTH, 1.5),

@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useCollection } from "../../../contexts/CollectionContext.js";
 import useFormat from "../../../contexts/useFormat.js";
-import useLive from "../../../contexts/useLive.js";
 import Mascot from "../../common/Mascot.jsx";
 import Text from "../../common/Text.jsx";
 import Touchable from "../../common/Touchable.jsx";
 import Print from "../../paper/Print.jsx";
+import useCapsulePhotos from "../useCapsulePhotos.js";
 
 const TILTS = [-2, 8, -11];
 const LARGEST_PRINT = 146;
@@ -14,18 +13,15 @@ const LARGEST_PRINT = 146;
 /** An opened capsule's first prints, one upon another, beside its chest. */
 export default function OpenedPile({ capsule: { id, createdAt }, onPress }) {
   const { t } = useTranslation("capsules");
-  const { capsules, library } = useCollection();
   const side = Math.min(LARGEST_PRINT, useWindowDimensions().width * 0.36);
-  const photoIds = useLive(() => capsules.photoIdsOf(id), [capsules, id]);
-  const present = useLive(() => photoIds.filter(library.isVisible), [photoIds, library]);
-  const piled = (present.length ? present : photoIds).slice(0, TILTS.length);
+  const photoIds = useCapsulePhotos(id);
   const date = useFormat().date(createdAt);
   const count = t("common:photos", { count: photoIds.length });
 
   return (
     <Touchable aria-label={`${t("sealedOnDate", { date })}, ${count}`} onPress={onPress}>
       <View aria-hidden style={[styles.pile, { height: side * 1.1 }]}>
-        {piled.map((photoId, depth) => (
+        {photoIds.slice(0, TILTS.length).map((photoId, depth) => (
           <Print
             key={depth}
             id={photoId}

@@ -41,7 +41,8 @@ const styles = StyleSheet.create({
     borderRightWidth: 1.5
   },
   tag: {
-    paddingHorizontal: 10,
+    minWidth: "76%",
+    paddingHorizontal: 6,
     paddingTop: 6,
     paddingBottom: space.hair,
     borderRadius: space.xs,
