@@ -12,13 +12,13 @@ import ListCard from "../common/ListCard.jsx";
 import ProgressBar from "../common/ProgressBar.jsx";
 import Text from "../common/Text.jsx";
 import Thumbnail from "../photo/Thumbnail.jsx";
-import useSizeWords from "./useSizeWords.js";
+import useTotalWords from "./useTotalWords.js";
 
 function MonthCard({ monthKey, coverId }) {
   const { t } = useTranslation("cleanup");
   const router = useRouter();
   const format = useFormat();
-  const inWords = useSizeWords();
+  const inWords = useTotalWords();
   const { library, cleanup } = useCollection();
 
   const { uri, fromTop, left, reviewed, ...total } = useLiveInFront(
@@ -44,7 +44,7 @@ function MonthCard({ monthKey, coverId }) {
     >
       <Text variant="heading">{format.month(monthKey)}</Text>
       <Text variant="small" color="secondText">
-        {`${t("common:photos", { count: total.count })} · ${inWords(total)}`}
+        {inWords.countAndSize(total)}
       </Text>
       <View style={styles.state}>
         {left === 0 && <Icon name="check-decagram" size={size.smallIcon} color="keep" />}

@@ -11,7 +11,7 @@ import { UNREVIEWED } from "../../gallery/cleanup/review.js";
 import Row from "../common/Row.jsx";
 import Section from "../common/Section.jsx";
 import Text from "../common/Text.jsx";
-import useSizeWords from "./useSizeWords.js";
+import useTotalWords from "./useTotalWords.js";
 
 /** What stands above the months: the two piles that free the most for the least. */
 export default function QuickWins() {
@@ -36,7 +36,7 @@ export default function QuickWins() {
 function QuickWin({ pileKey, icon }) {
   const { t } = useTranslation("cleanup");
   const router = useRouter();
-  const inWords = useSizeWords();
+  const inWords = useTotalWords();
   const { cleanup } = useCollection();
   const total = useLiveInFront(
     useCallback(() => {
@@ -46,13 +46,13 @@ function QuickWin({ pileKey, icon }) {
     }, [cleanup, pileKey])
   );
   const { count, unmeasured } = total;
-  const facts = [count && t("toReview", { count }), (count || unmeasured) && inWords(total)];
+  const whyNone = t(unmeasured ? "measuring" : "nothingToReview");
 
   return (
     <Row
       icon={icon}
       label={t(`offers.${pileKey}`)}
-      detail={facts.filter(Boolean).join(" · ") || t("nothingToReview")}
+      detail={count ? inWords.countAndSize(total) : whyNone}
       onPress={count ? () => router.navigate(`/deck/${pileKey}`) : undefined}
     />
   );

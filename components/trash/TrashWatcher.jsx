@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { TRASH_DAYS } from "../../constants/limits.js";
 import { useCollection } from "../../contexts/CollectionContext.js";
 import { useConfirm } from "../../contexts/DialogContext.js";
+import { useServices } from "../../contexts/GalleryContext.js";
 import { useToast } from "../../contexts/ToastContext.js";
 import describeError from "../../utils/describeError.js";
 
@@ -10,6 +11,7 @@ import describeError from "../../utils/describeError.js";
 export default function TrashWatcher() {
   const { t } = useTranslation("trash");
   const { trash } = useCollection();
+  const { phone } = useServices();
   const confirm = useConfirm();
   const toast = useToast();
 
@@ -25,6 +27,7 @@ export default function TrashWatcher() {
   const tell = useEffectEvent(({ deleted, kept, changed, error }) => {
     const sentences = [
       deleted && t("outcome.deleted", { count: deleted }),
+      deleted && phone.os === "ios" && t("outcome.recentlyDeleted"),
       kept && t("outcome.kept", { count: kept }),
       changed && t("outcome.changed", { count: changed }),
       error && error.code !== "declined" && describeError(error, t)

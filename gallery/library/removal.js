@@ -37,8 +37,10 @@ export default function createRemoval({ services, presence }) {
       );
     const { present, absent, changed } = await lookFor(photos);
     const remaining = [...present, ...changed];
-    const error = remaining.length ? (refusal ?? new SandiqError("remove_failed")) : null;
-    return { deleted: absent, remaining, error, wasRefused: refusal !== null };
+    // What vanished although the request was refused may only have gone out of sight.
+    if (refusal) return { deleted: [], absent, remaining, error: refusal };
+    const error = remaining.length ? new SandiqError("remove_failed") : null;
+    return { deleted: absent, absent: [], remaining, error };
   }
 
   return {
@@ -47,10 +49,9 @@ export default function createRemoval({ services, presence }) {
     /**
      * Deletes in as few prompts as the system allows, awaiting `onDeleted(photos)` after each, and
      * stops at the first refusal, its `error`. Each photo ends in one of `deleted`, `remaining`,
-     * `absent` (before it was asked for) and `changed`. Where the system has no prompt
+     * `absent` (but not by this request) and `changed`. Where the system has no prompt
      * (`confirmsRemoval`), the owner must have been asked already. `stillWanted(photos)` has the
-     * last word before each request. `onDeleted` is also told when photos vanished although the
-     * request `wasRefused`, and so may only be out of sight.
+     * last word before each request.
      */
     async removeFromPhone(photos, { onDeleted, stillWanted = (some) => some }) {
       const outcome = { deleted: [], remaining: [], absent: [], changed: [], error: null };
@@ -64,10 +65,9 @@ export default function createRemoval({ services, presence }) {
         const spared = present.filter((photo) => !wanted.has(photo));
         note("remaining", spared);
         if (!wanted.size) continue;
-        const { deleted, remaining, error, wasRefused } = await request([...wanted]);
-        if (deleted.length) await onDeleted(deleted, { wasRefused });
-        note("deleted", deleted);
-        note("remaining", remaining);
+        const { error, ...fates } = await request([...wanted]);
+        if (fates.deleted.length) await onDeleted(fates.deleted);
+        for (const [fate, some] of Object.entries(fates)) note(fate, some);
         outcome.error = error;
       }
       return outcome;

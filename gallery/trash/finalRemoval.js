@@ -25,6 +25,9 @@ export default function createFinalRemoval({ store, library, services }) {
       }
     });
 
+  const onDeleted = (photos) =>
+    store.change((draft) => photos.forEach(({ id }) => library.markDeleted(draft, id)));
+
   // In the store's queue, so that a restore which is still being saved counts too.
   const stillWanted = (photos) =>
     store.change(() => photos.filter(({ id }) => trashedAt.peek(id) !== undefined));
@@ -36,19 +39,16 @@ export default function createFinalRemoval({ store, library, services }) {
   }
 
   async function removeConfirmed(ids) {
-    let deleted = 0;
-    function onDeleted(photos, { wasRefused }) {
-      if (wasRefused) return setAside(idsOf(photos));
-      deleted += photos.length;
-      return store.change((draft) => photos.forEach(({ id }) => library.markDeleted(draft, id)));
-    }
-    const { remaining, absent, changed, error } = await library.removeFromPhone(photosOf(ids), {
-      onDeleted,
-      stillWanted
-    });
+    const { deleted, remaining, absent, changed, error } = await library.removeFromPhone(
+      photosOf(ids),
+      {
+        onDeleted,
+        stillWanted
+      }
+    );
     await setAside(idsOf([...absent, ...changed]));
     const kept = await stillWanted(remaining);
-    return { deleted, kept: kept.length, changed: changed.length, error };
+    return { deleted: deleted.length, kept: kept.length, changed: changed.length, error };
   }
 
   return {

@@ -6,6 +6,7 @@ export default {
   toReview: "{{count}} to review",
   reviewed: "All reviewed",
   nothingToReview: "Nothing to review",
+  measuring: "Measuring your photos…",
   emptyPile: "There are no photos here now.",
   size: {
     counting: "counting size…",

@@ -8,8 +8,7 @@ export default {
   deleteNow: "Delete now",
   emptyAll: "Empty trash",
   hint: "Tap a photo to see it or restore it.",
-  space: "These photos are still on the phone. Space returns only when they are deleted for good.",
-  recentlyDeleted: "After that, clear Recently Deleted in the Photos app too.",
+  space: "They are still on the phone. Space returns only when you delete them for good.",
   daysLeft_one: "{{count}} day left",
   daysLeft_other: "{{count}} days left",
   empty: {
@@ -25,6 +24,7 @@ export default {
   outcome: {
     deleted_one: "{{count}} photo deleted for good.",
     deleted_other: "{{count}} photos deleted for good.",
+    recentlyDeleted: "To get the space back now, clear Recently Deleted in the Photos app.",
     kept_one: "{{count}} photo was not deleted, and stays in the trash.",
     kept_other: "{{count}} photos were not deleted, and stay in the trash.",
     changed_one: "{{count}} photo has changed since you trashed it, so it was left on the phone.",

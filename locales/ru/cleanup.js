@@ -1,11 +1,12 @@
 export default {
   quickWins: "С чего начать",
   byMonth: "По месяцам",
-  offers: { largest: "Самые тяжёлые фото", screenshots: "Скриншоты старше 3 месяцев" },
+  offers: { largest: "Самые тяжёлые фото", screenshots: "Скриншоты старше трёх месяцев" },
   piles: { largest: "Самые тяжёлые фото", screenshots: "Старые скриншоты" },
   toReview: "Не разобрано: {{count}}",
   reviewed: "Всё разобрано",
   nothingToReview: "Разбирать нечего",
+  measuring: "Узнаём размеры фото…",
   emptyPile: "Сейчас здесь нет фото.",
   size: {
     counting: "считаем размер…",

@@ -6,6 +6,7 @@ export default {
   toReview: "{{count}} tasi koʻrilmagan",
   reviewed: "Koʻrib chiqilgan",
   nothingToReview: "Koʻriladigan surat yoʻq",
+  measuring: "Suratlar hajmi oʻlchanmoqda…",
   emptyPile: "Hozir bu yerda surat yoʻq.",
   size: {
     counting: "hajmi hisoblanmoqda…",

@@ -8,8 +8,7 @@ export default {
   deleteNow: "Hozir oʻchirish",
   emptyAll: "Savatni boʻshatish",
   hint: "Koʻrish yoki tiklash uchun suratni bosing.",
-  space: "Bu suratlar hali telefonda turibdi. Joy ular butunlay oʻchirilgandagina boʻshaydi.",
-  recentlyDeleted: "Soʻng iPhone galereyasidagi yaqinda oʻchirilganlar boʻlimini ham tozalang.",
+  space: "Ular hali telefonda turibdi. Butunlay oʻchirsangizgina joy boʻshaydi.",
   daysLeft_one: "{{count}} kun qoldi",
   daysLeft_other: "{{count}} kun qoldi",
   empty: {
@@ -25,6 +24,8 @@ export default {
   outcome: {
     deleted_one: "{{count}} ta surat butunlay oʻchirildi.",
     deleted_other: "{{count}} ta surat butunlay oʻchirildi.",
+    recentlyDeleted:
+      "Joy darhol boʻshashi uchun iPhone galereyasida yaqinda oʻchirilganlarni ham tozalang.",
     kept_one: "{{count}} ta surat oʻchirilmadi va savatda qoldi.",
     kept_other: "{{count}} ta surat oʻchirilmadi va savatda qoldi.",
     changed_one: "{{count}} ta surat savatdaligida oʻzgargani uchun telefonda qoldirildi.",

@@ -13,7 +13,7 @@ import CardNotes from "./CardNotes.jsx";
 const BORDER = space.s;
 const CAPTION_HEIGHT = 46;
 const LEAST = { width: 240, height: 160 };
-const CAPTION_TEXT = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const CAPTION_TEXT = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.3 };
 
 /** The whole photo, uncropped, on a print of its own shape, with its date and size beneath. */
 function CardFace({ id, room }) {

@@ -16,7 +16,7 @@ export default function CardNotes({ id, style }) {
   return (
     <View style={[styles.notes, style]}>
       {isInAlbum && <Note icon="book-open-page-variant-outline" label={t("inAlbum")} />}
-      {isSealed && <Note icon="timer-sand" label={t("inCapsule")} />}
+      {isSealed && <Note icon="archive-clock-outline" label={t("inCapsule")} />}
     </View>
   );
 }
@@ -25,7 +25,7 @@ function Note({ icon, label }) {
   return (
     <View style={styles.note}>
       <Icon name={icon} size={size.smallIcon} color="accent" />
-      <Text variant="small" strong maxFontSizeMultiplier={1.3} style={styles.label}>
+      <Text variant="caption" strong maxFontSizeMultiplier={1.3} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,
-    paddingHorizontal: space.m,
+    paddingHorizontal: space.s,
     paddingVertical: space.xs,
     borderRadius: radius.chip,
     backgroundColor: colors.card

@@ -14,7 +14,7 @@ const SLANT = -12;
 function Stamp({ side, lean }) {
   const { t } = useTranslation("cleanup");
   const { verdict, icon, color } = SIDES[side];
-  const corner = { [side > 0 ? "left" : "right"]: space.list, backgroundColor: colors[color] };
+  const corner = { [side > 0 ? "left" : "right"]: space.l, backgroundColor: colors[color] };
 
   const pressed = useAnimatedStyle(() => {
     const strength = interpolate(side * lean.get(), [0.2, 1], [0, 1], "clamp");
@@ -27,7 +27,7 @@ function Stamp({ side, lean }) {
   return (
     <Animated.View aria-hidden testID={`stamp-${verdict}`} style={[styles.stamp, corner, pressed]}>
       <Icon name={icon} color="onAccent" />
-      <Text variant="title" color="onAccent" maxFontSizeMultiplier={1}>
+      <Text variant="heading" color="onAccent" maxFontSizeMultiplier={1}>
         {t(`verdicts.${verdict}`)}
       </Text>
     </Animated.View>
@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: space.s,
-    paddingHorizontal: space.l,
+    paddingHorizontal: space.m,
     paddingVertical: space.s,
     borderWidth: 3,
     borderColor: colors.onAccent,

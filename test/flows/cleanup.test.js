@@ -1,0 +1,219 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { becomes, cellsInView } from "./support/grid.js";
+import openApp from "./support/openApp.js";
+
+const [LEFT, RIGHT] = [{ x: -150 }, { x: 150 }];
+
+/** One a day from the first of that month of 2026, at noon in Tashkent, a megabyte each. */
+const daily = (month, length) =>
+  Array.from({ length }, (_, at) => ({
+    createdAt: Date.UTC(2026, month - 1, at + 1, 7),
+    size: 1e6
+  }));
+
+function partsOf({ page, drag }) {
+  const topCard = page.getByTestId("top-card");
+  const cards = page.getByTestId("cards");
+  return {
+    topCard,
+    cards,
+    press: (name) => page.getByRole("button", { name, exact: true }).click(),
+    see: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).waitFor(),
+    onTop: (day) => topCard.getByLabel(`Photo, ${day} 2026, 12:00`).waitFor(),
+    month: (name) => page.getByTestId("month").filter({ hasText: name }),
+    cellNames: async () => (await cellsInView(page)).map((cell) => cell.name),
+    swipe: (distance) => drag(cards, distance, { steps: 3 })
+  };
+}
+
+test("Cleanup, offline", async (t) => {
+  const app = await openApp(t, {
+    photos: [...daily(6, 10), ...daily(5, 30)],
+    online: false,
+    touch: true,
+    path: "/cleanup",
+    async prepare({ library, albums, capsules }) {
+      const newest = [library.photos().at(0)];
+      await albums.create("Khiva", newest);
+      await capsules.seal({ photoIds: newest, delay: "year" });
+    }
+  });
+  const { page } = app;
+  const { topCard, cards, press, see, onTop, month, cellNames, swipe } = partsOf(app);
+  const figure = (name) => page.getByTestId(name).innerText();
+
+  await t.test("F10: only a real sideways drag decides, and it shows its label first", async () => {
+    await see("10 photos · 10\u00A0MB");
+    await month("June 2026").click();
+    await onTop("10 June");
+    assert.match(await topCard.innerText(), /In an album[^]*In a sealed capsule/);
+    const stampShows = () =>
+      topCard.getByTestId("stamp-deleted").evaluate((stamp) => getComputedStyle(stamp).opacity);
+    const leftEdge = async () => Math.round((await topCard.boundingBox()).x);
+    const atRest = await leftEdge();
+
+    await app.drag(cards, { x: -120, y: 200 });
+    await app.drag(cards, { x: -45 });
+    const finger = await app.press(cards);
+    await finger.moveBy(LEFT);
+    await becomes(stampShows, "1");
+    assert.ok((await leftEdge()) < atRest - 100);
+    await finger.cancel();
+    await becomes(async () => [await stampShows(), await leftEdge()], ["0", atRest]);
+
+    await cards.tap();
+    await page.getByTestId("pager").waitFor();
+    await press("Back");
+    await see("0 of 10");
+    await onTop("10 June");
+  });
+
+  await t.test("on a full disk the card comes back with a message", async () => {
+    await app.phone(({ faults }) => faults.setFreeBytes(0));
+    await swipe(LEFT);
+    await see("The phone is out of space. Free some and try again.");
+    await onTop("10 June");
+    await see("0 of 10");
+    await app.phone(({ faults }) => faults.clear());
+  });
+
+  await t.test(
+    "acceptance check 5: four left, six right and an undo leave three trashed",
+    async () => {
+      for (const side of [LEFT, RIGHT, RIGHT, LEFT, RIGHT]) await swipe(side);
+      await see("5 of 10");
+      await app.restart({ path: "/cleanup" });
+      await month("5 to review").click();
+      await onTop("5 June");
+      for (const side of [RIGHT, LEFT, RIGHT, RIGHT, LEFT]) await swipe(side);
+      assert.match(await figure("freed"), /\b4\sMB/);
+
+      await press("Undo");
+      await onTop("1 June");
+      await see("9 of 10");
+      await press("Back");
+      await see("Trash · 3 photos");
+      assert.match(await month("June 2026").innerText(), /7 photos · 7\sMB\s+1 to review/);
+    }
+  );
+
+  await t.test("the buttons do what swipes do, and the summary offers the next month", async () => {
+    await month("June 2026").click();
+    await press("Keep");
+    await press("Undo");
+    await onTop("1 June");
+    await press("Delete");
+    await press("Next: May 2026");
+    await onTop("30 May");
+  });
+
+  await t.test(
+    "F9: thirty flicks with no wait between them each reach their own photo",
+    async () => {
+      const middle = { x: 195, y: 400 };
+      const flick = (day) => app.drag(middle, day % 5 ? RIGHT : LEFT, { steps: 2 });
+      // In bursts of as many as may wait to be saved, since a busy machine's store can lag.
+      for (let day = 30; day > 0; day--) {
+        await flick(day);
+        if (day % 5 === 1) await see(`${31 - day} of 30`);
+      }
+      assert.match(await figure("deleted"), /^6\b/);
+      await press("Open the trash");
+      const days = [
+        ...[5, 10, 15, 20, 25, 30].map((day) => `${day} May`),
+        ...[1, 4, 7, 10].map((day) => `${day} June`)
+      ];
+      await becomes(
+        cellNames,
+        days.map((day) => `Photo, ${day} 2026, 12:00, 30 days left`)
+      );
+      assert.deepEqual(await app.accessibilityFaults(), []);
+    }
+  );
+
+  await t.test(
+    "acceptance check 7: a restored photo is back in the Library at its date",
+    async () => {
+      await press("Photo, 7 June 2026, 12:00, 30 days left");
+      await press("Restore");
+      await see("1 photo is back in the Library");
+      await press("Back");
+      await press("Back");
+      await see("All reviewed!");
+      await press("Back");
+      assert.match(await month("May 2026").innerText(), /All reviewed/);
+      await page.getByRole("tab", { name: "Library" }).click();
+      const firstDays = async () =>
+        (await cellNames()).slice(0, 4).map((name) => name.split(" ")[1]);
+      await becomes(firstDays, ["9", "8", "7", "6"]);
+    }
+  );
+});
+
+test("the Trash, where the system prompts", async (t) => {
+  const app = await openApp(t, { photos: daily(6, 3), online: false });
+  const { page } = app;
+  const { press, see, cellNames } = partsOf(app);
+  const cellCount = async () => (await cellNames()).length;
+  const promptsAndPhotos = () =>
+    app.phone(({ prompts, photos }) => [prompts.shown.length, photos.all().length]);
+
+  await t.test("Delete moves a selection to the trash, and Undo brings it back", async () => {
+    await press("Select");
+    await press("Select all");
+    await press("Delete");
+    await see("3 photos moved to the trash");
+    await press("Undo");
+    await becomes(cellCount, 3);
+  });
+
+  await t.test(
+    "acceptance check 6: 31 days on the prompt shows, and confirming ends the entry",
+    async () => {
+      await press("Photo, 3 June 2026, 12:00");
+      await press("Delete");
+      await see("1 photo moved to the trash");
+      await app.restart({
+        path: "/trash",
+        beforeLaunch({ clock, prompts }) {
+          clock.set("2026-07-16T12:00:00Z");
+          prompts.answer("removal", false);
+        }
+      });
+      await see("1 photo was not deleted, and stays in the trash.");
+      await see("0 days left");
+      assert.deepEqual(await promptsAndPhotos(), [1, 3]);
+
+      await app.restart({ path: "/trash" });
+      await page.getByRole("heading", { name: "Trash is empty." }).waitFor();
+      assert.deepEqual(await promptsAndPhotos(), [1, 2]);
+    }
+  );
+});
+
+test("acceptance check 6: where the system has no prompt, Sandiq asks", async (t) => {
+  const app = await openApp(t, {
+    photos: daily(6, 3),
+    profile: "oldAndroid",
+    path: "/trash",
+    prepare: ({ library, trash }) => trash.add(library.photos().slice()).then(() => {}),
+    beforeLaunch: ({ clock }) => clock.set("2026-07-16T12:00:00Z")
+  });
+  const { press, see } = partsOf(app);
+  const photoCount = () => app.phone(({ photos }) => photos.all().length);
+
+  await see("The 30 days in the trash are up. This cannot be undone.");
+  await press("Not now");
+  await press("Select");
+  await app.page.getByRole("checkbox").first().click();
+  await press("Delete now");
+  await see("Delete 1 photo for good?");
+  assert.equal(await photoCount(), 3);
+  await press("Delete");
+  await see("2 photos · 2\u00A0MB");
+  await press("Empty trash");
+  await press("Delete");
+  await see("Trash is empty.");
+  assert.equal(await photoCount(), 0);
+});
