@@ -55,6 +55,11 @@ export default function createTimelineBuilder(takenAt) {
   }
 
   function without(ids, leavers) {
+    // One swipe: these run as native code, where a filter would call back for each photo.
+    if (leavers.length === 1) {
+      const at = ids.indexOf(leavers[0]);
+      return ids.slice(0, at).concat(ids.slice(at + 1));
+    }
     const leaving = new Set(leavers);
     return ids.filter((id) => !leaving.has(id));
   }
