@@ -7,12 +7,15 @@ const SPARE = 3;
 export default function createShortlist({ length, sizeOf, isEligible, everyId }) {
   let candidates = new Map();
   let floor = 0;
+  let latest = null;
 
   const ranked = () => [...candidates].sort((a, b) => b[1] - a[1] || a[0] - b[0]);
 
   function consider(id) {
     const size = sizeOf(id);
-    if (!(size > floor && isEligible(id))) return void candidates.delete(id);
+    const qualifies = size > floor && isEligible(id);
+    if (candidates.delete(id) || qualifies) latest = null;
+    if (!qualifies) return;
     if (candidates.set(id, size).size < (SPARE + 1) * length) return;
     const best = ranked().slice(0, SPARE * length);
     candidates = new Map(best);
@@ -27,9 +30,9 @@ export default function createShortlist({ length, sizeOf, isEligible, everyId })
         floor = 0;
         everyId().forEach(consider);
       }
-      return ranked()
+      return (latest ??= ranked()
         .slice(0, length)
-        .map(([id]) => id);
+        .map(([id]) => id));
     }
   };
 }

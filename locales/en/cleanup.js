@@ -10,7 +10,7 @@ export default {
   emptyPile: "There are no photos here now.",
   size: {
     counting: "counting size…",
-    soFar: "{{size}} and counting…",
+    soFar: "{{size}} so far…",
     atLeast: "at least {{size}}",
     unknown: "size unknown"
   },

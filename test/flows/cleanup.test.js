@@ -5,11 +5,11 @@ import openApp from "./support/openApp.js";
 
 const [LEFT, RIGHT] = [{ x: -150 }, { x: 150 }];
 
-/** One a day from the first of that month of 2026, at noon in Tashkent, a megabyte each. */
-const daily = (month, length) =>
+/** One a day from the first of that month of 2026, at noon in Tashkent. */
+const daily = (month, length, size = 1e6) =>
   Array.from({ length }, (_, at) => ({
     createdAt: Date.UTC(2026, month - 1, at + 1, 7),
-    size: 1e6
+    size
   }));
 
 function partsOf({ page, drag }) {
@@ -108,29 +108,34 @@ test("Cleanup, offline", async (t) => {
     await onTop("30 May");
   });
 
-  await t.test(
-    "F9: thirty flicks with no wait between them each reach their own photo",
-    async () => {
-      const middle = { x: 195, y: 400 };
-      const flick = (day) => app.drag(middle, day % 5 ? RIGHT : LEFT, { steps: 2 });
-      // In bursts of as many as may wait to be saved, since a busy machine's store can lag.
-      for (let day = 30; day > 0; day--) {
-        await flick(day);
-        if (day % 5 === 1) await see(`${31 - day} of 30`);
-      }
-      assert.match(await figure("deleted"), /^6\b/);
-      await press("Open the trash");
-      const days = [
-        ...[5, 10, 15, 20, 25, 30].map((day) => `${day} May`),
-        ...[1, 4, 7, 10].map((day) => `${day} June`)
-      ];
-      await becomes(
-        cellNames,
-        days.map((day) => `Photo, ${day} 2026, 12:00, 30 days left`)
-      );
-      assert.deepEqual(await app.accessibilityFaults(), []);
+  await t.test("F9: flicks and presses with no wait each reach their own photo", async () => {
+    const flick = (side) => app.drag({ x: 195, y: 400 }, side, { steps: 1 });
+    const inOneTurn = (names) =>
+      page.getByRole("button").evaluateAll((buttons, pressed) => {
+        for (const name of pressed) buttons.find((each) => each.textContent.endsWith(name)).click();
+      }, names);
+
+    // Five at a time, all made before the store answers the first.
+    for (let done = 0; done < 30; done += 5) {
+      await app.phone(({ faults }) => void faults.hold("storage.setMany"));
+      if (done % 10) await inOneTurn(["Delete", "Keep", "Keep", "Keep", "Keep"]);
+      else for (const side of [LEFT, RIGHT, RIGHT, RIGHT, RIGHT]) await flick(side);
+      await see(`${done} of 30`);
+      await app.phone(({ faults }) => faults.clear());
+      await see(`${done + 5} of 30`);
     }
-  );
+    assert.match(await figure("deleted"), /^6\b/);
+    await press("Open the trash");
+    const days = [
+      ...[5, 10, 15, 20, 25, 30].map((day) => `${day} May`),
+      ...[1, 4, 7, 10].map((day) => `${day} June`)
+    ];
+    await becomes(
+      cellNames,
+      days.map((day) => `Photo, ${day} 2026, 12:00, 30 days left`)
+    );
+    assert.deepEqual(await app.accessibilityFaults(), []);
+  });
 
   await t.test(
     "acceptance check 7: a restored photo is back in the Library at its date",
@@ -151,13 +156,23 @@ test("Cleanup, offline", async (t) => {
   );
 });
 
-test("the Trash, where the system prompts", async (t) => {
-  const app = await openApp(t, { photos: daily(6, 3), online: false });
+test("a quick win, the Delete action and the purge", async (t) => {
+  const app = await openApp(t, { photos: [...daily(6, 2), ...daily(1, 1, 9e6)], online: false });
   const { page } = app;
-  const { press, see, cellNames } = partsOf(app);
+  const { press, see, onTop, swipe, cellNames } = partsOf(app);
   const cellCount = async () => (await cellNames()).length;
   const promptsAndPhotos = () =>
     app.phone(({ prompts, photos }) => [prompts.shown.length, photos.all().length]);
+
+  await t.test("the largest photos open the same deck, which a mouse can drag too", async () => {
+    await page.getByRole("tab", { name: "Cleanup" }).click();
+    await page.getByRole("button", { name: /^Largest photos 3 photos · 11\sMB$/ }).click();
+    await onTop("1 January");
+    await swipe(RIGHT);
+    await see("1 of 3");
+    await press("Back");
+    await page.getByRole("tab", { name: "Library" }).click();
+  });
 
   await t.test("Delete moves a selection to the trash, and Undo brings it back", async () => {
     await press("Select");
@@ -171,7 +186,7 @@ test("the Trash, where the system prompts", async (t) => {
   await t.test(
     "acceptance check 6: 31 days on the prompt shows, and confirming ends the entry",
     async () => {
-      await press("Photo, 3 June 2026, 12:00");
+      await press("Photo, 2 June 2026, 12:00");
       await press("Delete");
       await see("1 photo moved to the trash");
       await app.restart({

@@ -21,7 +21,7 @@ export default function Deck({ pile }) {
     input: { pile, review: cleanup.review, report }
   });
   const { context } = state;
-  const { heard, swipes, unsaved } = context;
+  const { hand, heard, swipes, unsaved } = context;
   const ids = useMemo(() => cardsOf(context), [context]);
   const isFinished = state.hasTag("finished");
 
@@ -41,9 +41,9 @@ export default function Deck({ pile }) {
 
   // The count in the background gives way to swipes, so it would never reach these.
   useEffect(() => {
-    const unmeasured = ids.filter((id) => library.sizes.get(id) === undefined);
+    const unmeasured = hand.filter((id) => library.sizes.get(id) === undefined);
     if (unmeasured.length) library.sizes.measure(unmeasured).catch(report);
-  }, [ids, library, report]);
+  }, [hand, library, report]);
 
   useEffect(() => {
     if (isFinished && heard > 0) haptics.success();

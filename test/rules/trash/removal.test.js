@@ -143,7 +143,7 @@ for (const profile of PROFILES) {
     test("a full disk does not stop the trash from being emptied", async () => {
       const { phone, trash, ids, left } = await withTrashed(inMay(3), profile);
       phone.faults.failNext("storage.setMany", { code: "disk_full" });
-      await trash.deleteNow(ids).catch(() => {});
+      await assert.rejects(trash.deleteNow(ids), { code: "disk_full" });
       await phone.settle();
       assert.deepEqual([trash.list(), left()], [[], 0]);
     });
@@ -193,4 +193,13 @@ test("where only Sandiq asks, a question left open deletes nothing and ends with
   await account.signOut();
   await phone.settle();
   assert.deepEqual([trash.question.value, phone.photos.all().length], [null, 1]);
+});
+
+test("a signed-out visit to the vault raises no prompt about that owner's trash", async () => {
+  const { phone, gallery, account, ownerKey, owner, returnAfter } = await withTrashed(inMay(1));
+  await account.signOut();
+  await account.visit(ownerKey);
+  await returnAfter(31 * DAY);
+  assert.equal(gallery.collection.value.trash.list().length, 1);
+  assert.deepEqual([owner.asked, phone.photos.all().length], [[], 1]);
 });
