@@ -1,4 +1,3 @@
-import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useToast } from "../../contexts/ToastContext.js";
 import useGoBack from "../../contexts/useGoBack.js";
@@ -6,16 +5,14 @@ import PinEntry from "./pin/PinEntry.jsx";
 import useNewPin from "./pin/useNewPin.jsx";
 import StepsPage from "./StepsPage.jsx";
 import useLock from "./useLock.js";
+import useSecretState from "./useSecretState.js";
 
 export default function ChangePinScreen() {
   const { t } = useTranslation("vault");
   const lock = useLock();
   const toast = useToast();
   const goBack = useGoBack();
-  const [currentPin, setCurrentPin] = useState(null);
-
-  // Whoever comes back to the app has to know the PIN too.
-  useEffect(() => lock.returns.subscribe(() => setCurrentPin(null)), [lock]);
+  const [currentPin, setCurrentPin] = useSecretState();
 
   const newPin = useNewPin(t("pin.chooseNew"), async (pin) => {
     await lock.changePin(currentPin, pin);

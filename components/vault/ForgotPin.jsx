@@ -8,6 +8,7 @@ import useNewPin from "./pin/useNewPin.jsx";
 import RecoveryCodeForm from "./RecoveryCodeForm.jsx";
 import StepsPage from "./StepsPage.jsx";
 import useLock from "./useLock.js";
+import useSecretState from "./useSecretState.js";
 
 /** The recovery code and then a new PIN. Without the code, the only way on is to erase. */
 export default function ForgotPin({ onBack }) {
@@ -15,7 +16,7 @@ export default function ForgotPin({ onBack }) {
   const lock = useLock();
   const toast = useToast();
   const hasCode = useSignal(lock.recoveryStatus) !== "none";
-  const [code, setCode] = useState(null);
+  const [code, setCode] = useSecretState();
   const [isCodeLost, setIsCodeLost] = useState(false);
   useAndroidBack(true, onBack);
 

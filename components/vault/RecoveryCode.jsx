@@ -1,12 +1,13 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import colors from "../../constants/colors.js";
 import { radius, space } from "../../constants/layout.js";
 import { useToast } from "../../contexts/ToastContext.js";
 import useAction from "../../contexts/useAction.js";
 import useCopy from "../../contexts/useCopy.js";
 import { groupsOf } from "../../gallery/vault/recovery.js";
+import { chunks } from "../../utils/chunks.js";
 import describeError from "../../utils/describeError.js";
 import Banner from "../common/Banner.jsx";
 import Button from "../common/Button.jsx";
@@ -16,12 +17,16 @@ import Loading from "../common/Loading.jsx";
 import Text from "../common/Text.jsx";
 import useLock from "./useLock.js";
 
+const GROUPS_PER_LINE = 4;
+const ROOM_FOR_LARGE_DIGITS = 375;
+
 /** Makes a recovery code and shows it to be written down. The vault must be open. */
 export default function RecoveryCode({ onDone }) {
   const { t } = useTranslation("vault");
   const lock = useLock();
   const toast = useToast();
   const copy = useCopy();
+  const isNarrow = useWindowDimensions().width < ROOM_FOR_LARGE_DIGITS;
   const [replacesOne] = useState(() => lock.recoveryStatus.peek() === "kept");
   const [{ code, error }, setOffer] = useState({});
 
@@ -47,7 +52,8 @@ export default function RecoveryCode({ onDone }) {
   }
   if (!code) return <Loading />;
 
-  const groups = groupsOf(code);
+  // Like two card numbers. In columns it could be copied out in the wrong order.
+  const lines = Array.from(chunks(groupsOf(code), GROUPS_PER_LINE), (groups) => groups.join(" "));
   return (
     <>
       <View style={styles.middle}>
@@ -57,16 +63,15 @@ export default function RecoveryCode({ onDone }) {
             <Text role="heading" variant="handTitle" centered maxFontSizeMultiplier={1.2}>
               {t("recovery.heading")}
             </Text>
-            <View testID="recovery-code" style={styles.groups}>
-              {groups.map((group, at) => (
+            <View testID="recovery-code" style={styles.code}>
+              {lines.map((line, at) => (
                 <Text
                   key={at}
-                  variant="title"
+                  variant={isNarrow ? "heading" : "title"}
                   centered
-                  maxFontSizeMultiplier={1.3}
-                  style={styles.group}
+                  style={styles.line}
                 >
-                  {group}
+                  {line}
                 </Text>
               ))}
             </View>
@@ -74,11 +79,11 @@ export default function RecoveryCode({ onDone }) {
               kind="text"
               icon="content-copy"
               label={t("recovery.copy")}
-              onPress={() => copy(groups.join(" "))}
+              onPress={() => copy(lines.join(" "))}
             />
           </View>
         </Card>
-        <Text color="secondText" centered>
+        <Text variant={isNarrow ? "small" : "body"} color="secondText" centered>
           {t("recovery.message")}
         </Text>
         {replacesOne && <Banner message={t("recovery.replaces")} />}
@@ -103,13 +108,7 @@ const styles = StyleSheet.create({
     borderColor: colors.band,
     borderRadius: radius.band
   },
-  groups: {
-    width: 220,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    rowGap: space.xs,
-    marginVertical: space.xs
-  },
-  group: { width: "50%", letterSpacing: 2, fontVariant: ["tabular-nums"] },
+  code: { gap: space.xs, marginVertical: space.s },
+  line: { fontVariant: ["tabular-nums"] },
   buttons: { gap: space.s }
 });

@@ -46,7 +46,7 @@ export default function ShutVault({ header, phase, onPin, onBiometrics }) {
         <Loading />
       ) : (
         <EmptyState
-          mood="locked"
+          mood="searching"
           title={t(`${phase}.title`)}
           message={t(`${phase}.message`)}
           action={{ label: t("common:retry"), busy: isRetrying, onPress: retry }}

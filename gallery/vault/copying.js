@@ -8,6 +8,7 @@ const USUAL_PHOTO = 5 * MEGABYTE;
 const THUMBNAIL_ROOM = 0.1 * MEGABYTE;
 // The database and the system need room too.
 const SPARE_ROOM = 20 * MEGABYTE;
+const CHECKS_AT_ONCE = 16;
 const CELL_PIXELS = 400;
 const LONGEST_THUMBNAIL = 1000;
 
@@ -23,7 +24,7 @@ export default function createCopying({ services, library }, { shelf, jobs }) {
 
   async function survey(ids, skip) {
     const found = [];
-    await jobs.each("checking", ids, async (id) => {
+    async function check(id) {
       const photo = library.photo(id);
       if (!photo) return skip("changed");
       const asked = [phone.isInCloud, phone.isLive, phone.size].map((ask) => ask(photo.assetId));
@@ -33,7 +34,8 @@ export default function createCopying({ services, library }, { shelf, jobs }) {
       if (isInCloud) skip("inCloud");
       else if (size > LARGEST_PHOTO) skip("tooLarge");
       else found.push({ ...photo, isLive, size });
-    });
+    }
+    await jobs.each("checking", ids, check, { atOnce: CHECKS_AT_ONCE });
     return found;
   }
 

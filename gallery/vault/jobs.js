@@ -41,12 +41,12 @@ export default function createJobs({ services: { keepAwake }, presence }) {
         }
       }),
 
-    /** One at a time, so that memory holds one photo. */
-    async each(step, list, work) {
-      for (const [done, one] of list.entries()) {
+    /** Unless told otherwise one at a time, so that memory holds one photo. */
+    async each(step, list, work, { atOnce = 1 } = {}) {
+      for (let done = 0; done < list.length; done += atOnce) {
         throwIfStopped();
         show(step, { done, total: list.length });
-        await work(one);
+        await Promise.all(list.slice(done, done + atOnce).map((one) => work(one)));
         await presence.giveWay();
       }
     },

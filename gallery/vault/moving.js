@@ -1,3 +1,5 @@
+import SandiqError from "../../utils/SandiqError.js";
+import toHex from "../../utils/toHex.js";
 import createCopying from "./copying.js";
 
 /**
@@ -6,7 +8,7 @@ import createCopying from "./copying.js";
  */
 export default function createMoving(context, parts) {
   const { services, store, library, presence, report } = context;
-  const { shelf, records, jobs } = parts;
+  const { shelf, records, jobs, lock } = parts;
   const { photos: phone } = services;
   const copying = createCopying(context, parts);
 
@@ -86,15 +88,20 @@ export default function createMoving(context, parts) {
      * Each photo is `moved`, `unconfirmed` (in the vault, but its original was not seen to go),
      * counted in `skipped` under a reason, or left where it was because of `error`.
      */
-    async moveIn(key, ids, { mayDropMotion = () => false } = {}) {
+    async moveIn(ids, { mayDropMotion = () => false } = {}) {
       const countBefore = shelf.items.value.length;
       const skipped = {};
       const skip = (reason) => void (skipped[reason] = (skipped[reason] ?? 0) + 1);
 
       async function attempt() {
+        const key = await lock.keyForSealing();
         const copies = await copying.copy(key, ids, { skip, mayDropMotion });
         jobs.show("removing");
         await jobs.untilInFront();
+        jobs.throwIfStopped();
+        // The copies are worth nothing unless their key is still in the keychain.
+        if (toHex(await lock.keyForSealing()) !== toHex(key))
+          throw new SandiqError("vault_keyless");
         return library.withoutScanning(async () =>
           replaceOriginals(await copying.withoutEdited(copies, skip))
         );

@@ -3,6 +3,7 @@ import pLimit from "p-limit";
 
 const SPARE_THUMBNAILS = 120;
 const THUMBNAILS_AT_ONCE = 6;
+const PAGES_AT_ONCE = 3;
 
 /** Signals that fill only while a screen watches them. `spare` more stay filled for its return. */
 function createCache(key, load, { spare, atOnce }) {
@@ -84,7 +85,7 @@ export default function createPictures(key, shelf) {
         spare: SPARE_THUMBNAILS,
         atOnce: THUMBNAILS_AT_ONCE
       }),
-      picture: createCache(key, openPhoto, { spare: 0, atOnce: 1 }),
+      picture: createCache(key, openPhoto, { spare: 0, atOnce: PAGES_AT_ONCE }),
 
       /** A sound thumbnail does not show that its photo is damaged. Opening the photo does. */
       isDamaged: (item) => damaged.value.includes(item)

@@ -18,7 +18,7 @@ export default function createVault(context) {
   const load = () => recovered.then(shelf.load);
   const lock = createLock(context, { beforeOpening: load });
   const pictures = createPictures(lock.key, shelf);
-  const parts = { records, shelf, jobs, pictures };
+  const parts = { records, shelf, jobs, lock, pictures };
   const moving = createMoving(context, parts);
   const exporting = createExporting(context, parts);
 
@@ -56,9 +56,7 @@ export default function createVault(context) {
     /** Works while locked. `mayDropMotion({ count, total })` says yes, no, or null to cancel. */
     async moveIn(ids, options) {
       if (ids.length > MOST_PER_MOVE) throw new SandiqError("move_limit", { most: MOST_PER_MOVE });
-      return asJob(async () =>
-        moving.moveIn(await lock.keyForSealing(), [...new Set(ids)], options)
-      );
+      return asJob(() => moving.moveIn([...new Set(ids)], options));
     },
 
     /** Once begun, it goes on if the vault locks. */

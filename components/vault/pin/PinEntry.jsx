@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { space } from "../../../constants/layout.js";
@@ -11,11 +11,12 @@ import Text from "../../common/Text.jsx";
 import useMeasured from "../../common/useMeasured.js";
 import GreetingArt from "../../onboarding/art/GreetingArt.jsx";
 import useLock from "../useLock.js";
+import useSecretState from "../useSecretState.js";
 import PinBeads from "./PinBeads.jsx";
 import PinPad from "./PinPad.jsx";
 import WaitLeft from "./WaitLeft.jsx";
 
-const SMALLEST_ART = 72;
+const SMALLEST_ART = 64;
 
 /**
  * Asks for one PIN, and shows why if `onSubmit` rejects. One that `isNew` is no guess, so it can be
@@ -26,12 +27,9 @@ export default function PinEntry({ title, hint, complaint, isNew, otherWay, onSu
   const { haptics } = useServices();
   const lock = useLock();
   const isBarred = useSignal(lock.isBarred) && !isNew;
-  const [pin, setPin] = useState("");
+  const [pin, setPin] = useSecretState();
   const [refusal, setRefusal] = useState(complaint);
   const [{ height: artRoom }, measureArt] = useMeasured();
-
-  // Digits left on the screen must not serve whoever picks the phone up next.
-  useEffect(() => lock.returns.subscribe(() => setPin("")), [lock]);
 
   function edit(change) {
     haptics.select();

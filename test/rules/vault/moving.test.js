@@ -156,6 +156,12 @@ test("an original that is still listed but has lost its file does not cost the c
   assert.equal(sealedPaths(phone, "photos").length, 1);
 });
 
+test("no original is deleted if the keychain loses the key during the move", async () => {
+  const app = await withVault();
+  const { error } = await moveMeddling(app, () => app.phone.keychain.drop());
+  assert.deepEqual([error.code, app.phone.photos.all().length], ["vault_keyless", 3]);
+});
+
 test("stopping, or signing out, cancels a move that has not asked yet", async () => {
   for (const stop of [(app) => app.vault.stop(), (app) => app.account.signOut()]) {
     const app = await withVault();

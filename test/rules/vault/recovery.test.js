@@ -68,7 +68,7 @@ test("F15: with no readable PIN or key, a new PIN neither reveals nor erases the
       const { vault } = await launchGallery(phone);
       assert.equal(vault.lock.phase.value, "keyless");
       await assert.rejects(vault.lock.setPin(OTHER_PIN), { code: "vault_exists" });
-      await assert.rejects(vault.moveIn([0]), { code: "vault_keyless" });
+      assert.equal((await vault.moveIn([0])).error.code, "vault_keyless");
       await leaveAndReturn(phone, () => phone.keychain.set(key, before.keychain[key]));
       assert.equal(vault.lock.phase.value, "locked");
     }
