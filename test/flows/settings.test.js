@@ -56,10 +56,18 @@ test("sorting asks first, Privacy shows what was sent, and signing out clears th
 });
 
 test("acceptance check 12: deleting the account returns to onboarding and spares the photos", async (t) => {
-  const app = await openApp(t, { photos, path: "/settings" });
+  const app = await openApp(t, {
+    photos: [...photos, {}],
+    path: "/settings",
+    async prepare({ vault, library }) {
+      await vault.lock.setPin("2580");
+      await vault.moveIn(library.photos().slice(0, 1));
+    }
+  });
   const { page } = app;
   const accountExists = await watchAccount(app);
   await press(page, "Delete account");
+  await page.getByText("1 photo in the vault will be lost").waitFor();
   await confirmDeletion(page, "delet");
   await page.getByText("Type the word DELETE").waitFor();
   assert.equal(await accountExists(), true);

@@ -5,14 +5,18 @@ import createSimulatedPhone from "../../../dev/standIns/simulatedPhone.js";
 import { isDeleteWord } from "../../../gallery/account/deleteWord.js";
 import stageOf from "../../../gallery/account/stageOf.js";
 import SandiqError from "../../../utils/SandiqError.js";
-import launchGallery, { leaveAndReturn } from "../../support/launchGallery.js";
+import launchGallery, { idOf, leaveAndReturn } from "../../support/launchGallery.js";
 
 const TEXT = "A private note about the surprise party";
 
 async function usedPhone() {
   const phone = createSimulatedPhone();
   const assetId = phone.photos.add({ isScreenshot: true, text: TEXT });
+  phone.photos.add({ name: "hidden.jpg" });
   const app = await launchGallery(phone);
+  await app.vault.lock.setPin("2580");
+  await app.vault.moveIn([idOf(app.library, "hidden.jpg")]);
+  await phone.settle();
   const [token] = app.server.activeTokens();
   const marks = { text: TEXT, contact: app.server.contact, ownerKey: app.ownerKey, token };
 

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { createDecipheriv, createHash } from "node:crypto";
 import { test } from "node:test";
 import { namesOf } from "../../support/launchGallery.js";
 import withVault, {
@@ -114,4 +115,27 @@ test("only the thumbnails in view are decrypted, newest first, and all are dropp
   for (const act of [vault.exportItems, vault.deleteItems, lock.offerRecoveryCode]) {
     await assert.rejects(act(inView), { code: "vault_locked" });
   }
+});
+
+test("the documented format opens with the recovery code and any AES-GCM library", async () => {
+  const { phone, vault, lock, originals } = await withVault({ photos: photosOf(1), moved: true });
+  const code = await lock.offerRecoveryCode();
+
+  function contentOf(path, name, key) {
+    const file = Buffer.from(phone.files.get(path));
+    assert.equal(file.toString("latin1", 0, 5), "SNDQ\x01");
+    const sealed = file.subarray(9 + file.readUInt32BE(5));
+    const decipher = createDecipheriv("aes-256-gcm", key, sealed.subarray(0, 12));
+    decipher.setAAD(Buffer.from(`1/${name}/content`)).setAuthTag(sealed.subarray(-16));
+    return Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final()]);
+  }
+
+  const [keyPath] = sealedPaths(phone, "recovery");
+  const [, id] = keyPath.match(/recovery\/(.+)\.offered$/);
+  const wrappingKey = createHash("sha256").update(`${id}:${code}`).digest();
+  const key = contentOf(keyPath, `recovery/${id}`, wrappingKey);
+  const [item] = vault.items.value;
+  assert.ok(
+    contentOf(pathOf(phone, "photos", item), `photos/${item}`, key).equals(originals[0].bytes)
+  );
 });

@@ -34,12 +34,14 @@ async function countInVault(phone, originals, pin) {
 
 for (const profile of PROFILES) {
   test(`F11: a move killed after any write leaves each photo in one place, on ${profile}`, async () => {
+    const deletesOneByOne = profile === "oldAndroid";
+    const photos = photosOf(deletesOneByOne ? 5 : 2);
     const counts = await atEveryWrite(async (cut) => {
-      const { phone, vault, ids, originals } = await withVault({ profile, photos: photosOf(5) });
+      const { phone, vault, ids, originals } = await withVault({ profile, photos });
       await cut(phone, () => vault.moveIn(ids));
       return countInVault(phone, originals);
     });
-    assert.deepEqual(counts, profile === "oldAndroid" ? [0, 1, 2, 3, 4, 5] : [0, 5]);
+    assert.deepEqual(counts, deletesOneByOne ? [0, 1, 2, 3, 4, 5] : [0, 2]);
   });
 
   test(`F14: an export killed after any write leaves each photo in one place, on ${profile}`, async () => {
