@@ -71,7 +71,7 @@ test("acceptance check 9: a photo moved to the vault shows only there, and only 
       await enter(PIN);
       await enter(PIN);
       await tap("Turn on");
-      assert.match(await page.getByTestId("recovery-code").textContent(), /^\d{32}$/);
+      assert.match(await page.getByTestId("recovery-code").textContent(), /^(\d{4} ?){8}$/);
       await tap("I have written it down");
       await sees("The vault lives only on this phone");
       await tap("Move");
