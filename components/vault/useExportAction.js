@@ -13,7 +13,7 @@ export default function useExportAction() {
   function explain({ exported, damaged, stayed, error }) {
     const cause = error ? describeError(error, t) : t("export.notSaved");
     const lines = [
-      exported && t("export.done", { count: exported }),
+      exported && `${t("export.done", { count: exported })}.`,
       damaged && t("export.damaged", { count: damaged }),
       stayed && t("export.stayed", { count: stayed }),
       stayed && !isCalledOff(error) && cause
