@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { spawnSync } from "node:child_process";
 import { readFileSync, readdirSync } from "node:fs";
 import path from "node:path";
 import { before, test } from "node:test";
@@ -7,18 +8,29 @@ import { ROOT, runExpo, scratchFolder } from "./runExpo.js";
 const output = scratchFolder();
 const readJson = (...parts) => JSON.parse(readFileSync(path.join(...parts), "utf8"));
 
-// For Linux, Hermes publishes its compiler only as an x64 program.
-const canCompile = process.platform !== "linux" || process.arch === "x64";
+const HERMES_FOLDERS = {
+  "linux-x64": "linux64-bin",
+  "darwin-x64": "osx-bin",
+  "darwin-arm64": "osx-bin"
+};
+const hermesFolder = HERMES_FOLDERS[`${process.platform}-${process.arch}`];
+const needsHermes = { skip: !hermesFolder && "Hermes has no compiler for this computer" };
+
+// An optimised compile would take a minute more and show nothing more.
+const QUICKLY = ["--no-bytecode", "--no-minify", "--max-workers", "2"];
 
 function exported(platform) {
   const { bundle, assets } = readJson(output, "metadata.json").fileMetadata[platform];
   const { sources } = readJson(output, `${bundle}.map`);
-  return { assets, sources: sources.map((file) => file.replace(ROOT, "").replace(/^\//, "")) };
+  return {
+    bundle: path.join(output, bundle),
+    assets,
+    sources: sources.map((file) => file.replace(ROOT, "").replace(/^\//, ""))
+  };
 }
 
 before(async () => {
-  const flags = ["--source-maps", "--output-dir", output, ...(canCompile ? [] : ["--no-bytecode"])];
-  await runExpo(["export", ...flags], {
+  await runExpo(["export", "--source-maps", "--output-dir", output, ...QUICKLY], {
     env: { EXPO_PUBLIC_SERVER_URL: "https://sandiq.invalid" }
   });
 });
@@ -35,6 +47,25 @@ for (const platform of ["ios", "android"]) {
     assert.deepEqual(absent, []);
     assert.equal(assets.filter(({ ext }) => ext === "traineddata").length, 4);
     assert.ok(assets.some(({ ext }) => ext === "wasm"));
+  });
+
+  test(`Hermes compiles the ${platform} bundle`, needsHermes, () => {
+    const { bundle } = exported(platform);
+    const compiler = path.join(
+      ROOT,
+      "node_modules/hermes-compiler/hermesc",
+      hermesFolder,
+      "hermesc"
+    );
+    const { status, stderr } = spawnSync(compiler, [
+      "-w",
+      "-O0",
+      "-emit-binary",
+      "-out",
+      `${bundle}.hbc`,
+      bundle
+    ]);
+    assert.equal(status, 0, String(stderr));
   });
 
   test(`the ${platform} bundle has nothing from dev/, test/, bench/ or server/`, () => {

@@ -5,7 +5,11 @@ const PUBLISHED_AS_MODULES = ["@shopify/flash-list", "p-limit", "p-timeout", "yo
 
 function project(platform) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const [babelJest, babelOptions] = preset.transform[SOURCE];
+  const [babelJest, { caller }] = preset.transform[SOURCE];
+  const babelOptions = {
+    caller: { ...caller, engine: "hermes" },
+    configFile: require.resolve("./babel.config.cjs")
+  };
   return {
     ...preset,
     rootDir: path.resolve(__dirname, "../.."),
@@ -14,14 +18,7 @@ function project(platform) {
     setupFiles: [...preset.setupFiles, require.resolve("./native/install.js")],
     transform: {
       ...preset.transform,
-      [SOURCE]: [
-        babelJest,
-        {
-          ...babelOptions,
-          presets: ["babel-preset-expo"],
-          plugins: [require.resolve("./babelRequireContext.cjs")]
-        }
-      ]
+      [SOURCE]: [babelJest, babelOptions]
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${PUBLISHED_AS_MODULES.join("|")}|`)
