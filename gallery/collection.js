@@ -19,29 +19,31 @@ const FEATURES = {
   vault: createVault
 };
 
+// A rescue leaves the unreadable database as it is. The vault's files need no records.
+const RESCUED_FEATURES = { library: createLibrary, vault: createVault };
+const NO_DATABASE = { getMany: async () => ({}), setMany: async () => {} };
+
 const databaseOf = (services, ownerKey) => services.storage.open(`sandiq-${ownerKey}`);
 
-/** Everything that one owner keeps on this phone. */
-export function createCollection(shared, ownerKey) {
+/** Everything that one owner keeps on this phone, or with `isRescue` only their vault. */
+export function createCollection(shared, ownerKey, { isRescue }) {
   const { services, report } = shared;
-  const store = createStore(databaseOf(services, ownerKey), services.clock);
+  const database = isRescue ? NO_DATABASE : databaseOf(services, ownerKey);
+  const store = createStore(database, services.clock);
   const features = {};
   let markRecovered;
   const recovered = new Promise((resolve) => (markRecovered = resolve));
   let isClosed = false;
 
-  for (const [name, createFeature] of Object.entries(FEATURES)) {
+  for (const [name, createFeature] of Object.entries(isRescue ? RESCUED_FEATURES : FEATURES)) {
     features[name] = createFeature({ ...shared, ...features, store, ownerKey, recovered });
   }
 
   // One feature's failure never stops another's step.
-  const everyFeature = (step) =>
-    Promise.all(
-      Object.values(features)
-        .map(async (feature) => feature[step]?.())
-        .map(reported)
-    );
-  const reported = (work) => work.catch(report);
+  function everyFeature(step) {
+    const steps = Object.values(features).map(async (feature) => feature[step]?.());
+    return Promise.all(steps.map((running) => running.catch(report)));
+  }
 
   const onceRecovered = (step) => async () => {
     await recovered;
@@ -51,6 +53,7 @@ export function createCollection(shared, ownerKey) {
   return {
     ...features,
     ownerKey,
+    isRescue,
 
     async loadFirstScreen() {
       await store.open();

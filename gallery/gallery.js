@@ -51,11 +51,12 @@ export default function createGallery(services) {
   }
 
   async function openOwnersCollection() {
-    const ownerKey = account.ownerKey.value;
-    if (ownerKey === (collection.value?.ownerKey ?? null)) return;
+    const isRescue = status.value.phase === "failed";
+    const ownerKey = isRescue && !account.isVisiting.value ? null : account.ownerKey.value;
+    if (ownerKey === collection.value?.ownerKey && isRescue === collection.value.isRescue) return;
     await closeCollection();
     if (!ownerKey) return;
-    const opened = createCollection({ ...shared, account }, ownerKey);
+    const opened = createCollection({ ...shared, account }, ownerKey, { isRescue });
     await opened.loadFirstScreen().catch(async (error) => {
       await opened.close();
       throw error;
@@ -86,6 +87,15 @@ export default function createGallery(services) {
 
   const open = () => (opening ??= openStores().catch(fail));
 
+  async function reopen() {
+    batch(() => {
+      status.value = { phase: "opening" };
+      problem.value = null;
+    });
+    opening = inTurn(closeCollection).then(openStores).catch(fail);
+    await opening;
+  }
+
   services.network.subscribe(noteNetwork);
   presence.isActive.subscribe(async (isActive) => {
     if (!isActive || status.value.phase !== "open") return;
@@ -102,16 +112,10 @@ export default function createGallery(services) {
     collection,
     problem,
     open,
+    reopen,
 
-    /** Tries again after a failed read. Nothing was written in between. */
-    async reopen() {
-      batch(() => {
-        status.value = { phase: "opening" };
-        problem.value = null;
-      });
-      opening = inTurn(closeCollection).then(openStores).catch(fail);
-      await opening;
-    },
+    /** Erases the database that could not be read. Photos and the vault are not in it. */
+    startAfresh: () => status.value.error.details.database.clear().then(reopen),
 
     async workInBackground() {
       await open();

@@ -7,8 +7,8 @@ import useSignal from "../../contexts/useSignal.js";
 import findVaults from "../../gallery/vault/findVaults.js";
 import Banner from "../common/Banner.jsx";
 
-/** On the sign-in screen, so that a lost number or a dead server strands no photo. */
-export default function StrandedVaultOffer() {
+/** Shown where the app cannot go on: a lost number, a dead server or a bad database strands no photo. */
+export default function StrandedVaultOffer({ message }) {
   const { t } = useTranslation("vault");
   const { services, account, report } = useGallery();
   const choose = useChoose();
@@ -33,7 +33,7 @@ export default function StrandedVaultOffer() {
   return (
     <Banner
       icon="lock-outline"
-      message={t("stranded.message")}
+      message={message ?? t("stranded.message")}
       action={{ label: t("stranded.open"), onPress: open }}
     />
   );

@@ -1,6 +1,7 @@
 /** How far into the app the owner may go, and the collection that the screens there may use. */
 export default function stageOf({ status, prefs, account, collection: opened }) {
   const at = (stage, collection = null) => ({ stage, collection });
+  if (opened.value?.isRescue && account.isVisiting.value) return at("visit", opened.value);
   if (status.value.phase !== "open") return at(status.value.phase);
 
   const session = account.session.value;

@@ -33,7 +33,7 @@ export default function createStore(database, clock) {
         for (const key of some) if (stored[key]) rows[key] = JSON.parse(stored[key]);
       }
     } catch (cause) {
-      throw new SandiqError("storage_unreadable", { cause });
+      throw new SandiqError("storage_unreadable", { cause, database });
     }
     return rows;
   }

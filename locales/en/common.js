@@ -22,6 +22,13 @@ export default {
   crashed: "Something went wrong",
   photosAreSafe: "Your photos have not been touched.",
   startAgain: "Back to my photos",
+  afresh: {
+    label: "Start afresh",
+    title: "Erase what Sandiq has saved?",
+    message:
+      "Albums, capsules, read text and your marks will be lost, and photos in the trash return to the library. Your photos and the vault stay.",
+    confirm: "Erase"
+  },
 
   tabs: {
     library: "Library",

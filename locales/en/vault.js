@@ -182,6 +182,7 @@ export default {
   },
 
   stranded: {
+    intact: "The vault is kept apart, and still opens with its PIN.",
     message: "This phone holds a vault with photos. You do not have to sign in to open it.",
     open: "Open the vault",
     which: "Which vault?",

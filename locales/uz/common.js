@@ -22,6 +22,13 @@ export default {
   crashed: "Nimadir xato ketdi",
   photosAreSafe: "Suratlaringizga zarar yetmadi.",
   startAgain: "Suratlarga qaytish",
+  afresh: {
+    label: "Boshidan boshlash",
+    title: "Sandiq maʼlumotlari oʻchirilsinmi?",
+    message:
+      "Albomlar, kapsulalar, oʻqilgan matn va belgilaringiz yoʻqoladi, savatdagi suratlar esa galereyaga qaytadi. Suratlaringiz va seyf joyida qoladi.",
+    confirm: "Oʻchirish"
+  },
 
   tabs: {
     library: "Galereya",

@@ -183,6 +183,7 @@ export default {
   },
 
   stranded: {
+    intact: "Seyf alohida saqlanadi va PIN-kod bilan ochilaveradi.",
     message: "Bu telefonda suratli seyf bor. Uni hisobga kirmasdan ham ochish mumkin.",
     open: "Seyfni ochish",
     which: "Qaysi seyf ochilsin?",

@@ -1,10 +1,12 @@
 import assert from "node:assert/strict";
 import { createDecipheriv, createHash } from "node:crypto";
 import { test } from "node:test";
-import { namesOf } from "../../support/launchGallery.js";
+import stageOf from "../../../gallery/account/stageOf.js";
+import launchGallery, { namesOf } from "../../support/launchGallery.js";
 import withVault, {
   look,
   photosOf,
+  PIN,
   placesOf,
   PROFILES,
   relaunchUnlocked,
@@ -71,6 +73,41 @@ test("F13: with the database lost, the photos are listed again and take no other
   await vault.exportItems(vault.items.value);
   assert.deepEqual(namesOf(library, screenshots.inCategory("quotes")), ["one.png"]);
   assert.deepEqual(await placesOf(phone, app, originals), Array(4).fill("library"));
+});
+
+test("F13: with either database unreadable, the vault opens and exports, and nothing is overwritten", async () => {
+  for (const which of [0, 1]) {
+    const { phone, originals, ownerKey } = await withVault({ photos: photosOf(2), moved: true });
+    const stored = phone.dump().storage;
+    phone.storage.damage(phone.storage.names()[which]);
+    const { gallery, account } = await launchGallery(phone);
+    assert.equal(stageOf(gallery).stage, "failed");
+
+    await account.visit(ownerKey);
+    const { collection } = stageOf(gallery);
+    await phone.settle();
+    await collection.vault.lock.unlock(PIN);
+    await collection.vault.exportItems(collection.vault.items.value.slice(1));
+    assert.deepEqual(await placesOf(phone, collection, originals), ["library", "vault"]);
+
+    await account.visit(null);
+    assert.equal(stageOf(gallery).stage, "failed");
+    assert.deepEqual(phone.dump().storage, stored);
+  }
+});
+
+test("starting afresh after a broken row keeps the photos and the vault", async () => {
+  const { phone, originals, ownerKey, vault, ids } = await withVault({ photos: photosOf(2) });
+  await vault.moveIn(ids.slice(1));
+  phone.storage.setRow(`sandiq-${ownerKey}`, "photos/0", "[");
+  const { gallery } = await launchGallery(phone);
+  await gallery.startAfresh();
+  await phone.settle();
+
+  const { stage, collection } = stageOf(gallery);
+  assert.equal(stage, "home");
+  await collection.vault.lock.unlock(PIN);
+  assert.deepEqual(await placesOf(phone, collection, originals), ["vault", "library"]);
 });
 
 test("a damaged file shows as damaged, stays until it is deleted, and the rest open", async () => {
