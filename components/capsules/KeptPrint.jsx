@@ -8,10 +8,12 @@ export default function KeptPrint({ id, isDated, onOpen, ...rest }) {
   const { library } = useCollection();
   const format = useFormat();
   const photo = useLive(() => library.photo(id), [library, id]);
+  // A screenshot is too narrow to write on.
+  const showsDate = isDated && photo && !photo.isScreenshot;
   return (
     <Print
       id={id}
-      caption={photo && isDated && format.date(photo.takenAt)}
+      caption={showsDate && format.date(photo.takenAt)}
       onPress={photo && onOpen ? () => onOpen(id) : undefined}
       {...rest}
     />

@@ -16,6 +16,7 @@ import usePerformance from "./scene/usePerformance.js";
 import useStaging from "./scene/useStaging.js";
 
 const NONE = [];
+const HEIGHT_SHARE = 0.43;
 
 /** The locked chest over its date. Given the `photoIds` just chosen, it first takes them in. */
 export default function SealedCapsule({ capsule, title, photoIds = NONE }) {
@@ -24,7 +25,7 @@ export default function SealedCapsule({ capsule, title, photoIds = NONE }) {
   const { openSettings } = usePhotoAccess();
   const remindersAreOff = useSignal(useCollection().capsules.remindersAreOff);
   const paddingBottom = useBottomInset() + space.list;
-  const staging = useStaging(photoIds.length);
+  const staging = useStaging(photoIds.length, HEIGHT_SHARE);
   const [time, play] = usePerformance(photoIds.length ? SEALING : NUDGE);
   const appearing = useAnimatedStyle(() => ({ opacity: 1 - during(time.get(), CUES.lock) }));
 

@@ -19,16 +19,6 @@ export default function Tab({ icon, label, badge, share, selected, onPress }) {
       onPress={onPress}
       style={[styles.tab, { flex: share }]}
     >
-      <View style={[styles.pill, selected && styles.selected]}>
-        <Icon name={selected ? icon : `${icon}-outline`} color={color} />
-        {badge > 0 && (
-          <View style={styles.badge}>
-            <Text variant="caption" strong color="onAccent" maxFontSizeMultiplier={1}>
-              {badge}
-            </Text>
-          </View>
-        )}
-      </View>
       <Text
         variant="caption"
         color={color}
@@ -39,12 +29,28 @@ export default function Tab({ icon, label, badge, share, selected, onPress }) {
       >
         {label}
       </Text>
+      <View style={[styles.pill, selected && styles.selected]}>
+        <Icon name={selected ? icon : `${icon}-outline`} color={color} />
+        {badge > 0 && (
+          <View style={styles.badge}>
+            <Text variant="caption" strong color="onAccent" maxFontSizeMultiplier={1}>
+              {badge}
+            </Text>
+          </View>
+        )}
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tab: { alignItems: "center", gap: space.hair, paddingVertical: 6 },
+  // The name comes before the badge, as it does in the spoken label.
+  tab: {
+    flexDirection: "column-reverse",
+    alignItems: "center",
+    gap: space.hair,
+    paddingVertical: 6
+  },
   pill: {
     width: 50,
     height: 30,

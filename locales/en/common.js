@@ -36,7 +36,7 @@ export default {
     cleanup: "Cleanup",
     capsules: "Capsules",
     vault: "Vault",
-    withDue: "{{label}}, ready to open: {{count}}"
+    withDue: "{{label}}, {{count}} ready to open"
   },
 
   datePatterns: { date: "d MMMM y", day: "d MMMM" },

@@ -37,7 +37,7 @@ export default {
     cleanup: "Уборка",
     capsules: "Капсулы",
     vault: "Сейф",
-    withDue: "{{label}}, можно открыть: {{count}}"
+    withDue: "{{label}}, {{count}} можно открыть"
   },
 
   datePatterns: { date: "d MMMM y", day: "d MMMM" },

@@ -30,7 +30,7 @@ export default {
   },
   seal: "Kapsulani muhrlash",
   sealed: "Kapsula muhrlandi",
-  stillSealed: "Hali erta. Moʻralamang!",
+  stillSealed: "Hali vaqti kelmadi",
   remindersOff:
     "Bildirishnomalar oʻchirilgan. Vaqti kelganda «Kapsulalar» boʻlimida belgi paydo boʻladi.",
   turnOn: "Yoqish",

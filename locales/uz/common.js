@@ -36,7 +36,7 @@ export default {
     cleanup: "Tozalash",
     capsules: "Kapsulalar",
     vault: "Seyf",
-    withDue: "{{label}}, ochishga tayyor: {{count}}"
+    withDue: "{{label}}, {{count}} tasini ochish mumkin"
   },
 
   datePatterns: { date: "y-'yil' d-MMMM", day: "d-MMMM" },

@@ -7,16 +7,21 @@ import paper, { paperShadow } from "../../../constants/paper.js";
 import useFormat from "../../../contexts/useFormat.js";
 import Banner from "../../common/Banner.jsx";
 import Text from "../../common/Text.jsx";
+import useMeasured from "../../common/useMeasured.js";
 import useNote from "./useNote.js";
 import WaxSeal from "./WaxSeal.jsx";
 
 const LONGEST_IN_LARGE_HAND = 70;
+// A taller sheet lies straighter, or its corners would leave the screen.
+const TALLEST_AT_FULL_TILT = 500;
 
 /** The note, on a sheet that has lain folded. With no note it is a slip with only the date. */
 export default function Letter({ capsule, width }) {
   const { t } = useTranslation("capsules");
   const format = useFormat();
   const { note, retry } = useNote(capsule.id);
+  const [{ height }, measure] = useMeasured();
+  const transform = [{ rotate: `${-Math.min(1, TALLEST_AT_FULL_TILT / height)}deg` }];
   const sheetWidth = width - 2 * space.xl;
 
   if (retry) {
@@ -33,7 +38,10 @@ export default function Letter({ capsule, width }) {
   if (note === undefined) return null;
 
   return (
-    <View style={[styles.sheet, note ? { width: sheetWidth } : { maxWidth: sheetWidth }]}>
+    <View
+      onLayout={measure}
+      style={[styles.sheet, { transform }, note ? { width: sheetWidth } : { maxWidth: sheetWidth }]}
+    >
       {note !== "" && (
         <>
           <LinearGradient {...letterFolds} style={StyleSheet.absoluteFill} />
@@ -68,7 +76,6 @@ const styles = StyleSheet.create({
     paddingBottom: space.l,
     borderRadius: space.hair,
     backgroundColor: paper.label,
-    transform: [{ rotate: "-1deg" }],
     ...paperShadow.print
   },
   signature: {

@@ -62,8 +62,12 @@ function stage(width, count) {
   };
 }
 
-/** Where everything in a scene with that many photos stands on this screen. */
-export default function useStaging(count) {
-  const width = Math.min(useWindowDimensions().width, WIDEST);
+/**
+ * Where everything in a scene with that many photos stands. To leave room below it on a short
+ * screen, the stage is no wider than `heightShare` of the screen's height.
+ */
+export default function useStaging(count, heightShare = 1) {
+  const screen = useWindowDimensions();
+  const width = Math.min(screen.width, heightShare * screen.height, WIDEST);
   return useMemo(() => stage(width, count), [width, count]);
 }
