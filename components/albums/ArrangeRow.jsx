@@ -26,7 +26,7 @@ export default function ArrangeRow({ albumId, id, isHeld, onHold, onPress, onUp,
 
   const photo = describe(shown);
   return (
-    <View testID="arranged" style={[styles.row, isHeld && styles.held]}>
+    <View testID={isHeld ? "lifted" : "arranged"} style={[styles.row, isHeld && styles.held]}>
       <Touchable
         aria-label={caption ? `${photo}. ${caption}` : photo}
         delayLongPress={HOLD}
@@ -40,10 +40,10 @@ export default function ArrangeRow({ albumId, id, isHeld, onHold, onPress, onUp,
         </View>
         <View style={styles.words}>
           <Text variant="hand" numberOfLines={2} style={styles.writing}>
-            {caption || format.date(shown.takenAt)}
+            {caption || format.day(shown.takenAt)}
           </Text>
           <Text variant="caption" color="secondText">
-            {(caption ? format.date : format.time)(shown.takenAt)}
+            {caption ? format.date(shown.takenAt) : new Date(shown.takenAt).getFullYear()}
           </Text>
         </View>
       </Touchable>

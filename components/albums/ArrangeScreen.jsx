@@ -19,7 +19,7 @@ import useArranging from "./useArranging.js";
 // The list walks all that it is given at each draw, so it is given a stretch at a time.
 const STRETCH = 60;
 // Further than a finger goes to begin a scroll, or the drag would take every touch.
-const ACTIVATION_DISTANCE = 12;
+const ACTIVATION_DISTANCE = 20;
 // It finds a new order by joining the keys, and 1 then 11 must differ from 11 then 1.
 const keyOf = (id) => `${id},`;
 
@@ -33,11 +33,19 @@ export default function ArrangeScreen({ album }) {
   const [to, setTo] = useState(from + 2 * STRETCH);
   // A dropped row stays where it fell while its place is being saved.
   const [dropped, setDropped] = useState(null);
+  // The list lets go of a row, without saying so, when its rows change.
+  const [liftedFrom, setLiftedFrom] = useState(null);
   const rows = useMemo(() => dropped ?? list.slice(from, to), [dropped, list, from, to]);
   const { move, offerMoves, sortByDate } = useArranging(album.id);
   const paddingBottom = useBottomInset() + space.m;
 
+  function lift() {
+    setLiftedFrom(rows);
+    haptics.impact();
+  }
+
   async function drop({ from: lifted, to: landed, data }) {
+    setLiftedFrom(null);
     setDropped(data);
     await move(rows[lifted], rows[landed]);
     setDropped(null);
@@ -83,7 +91,9 @@ export default function ArrangeScreen({ album }) {
         ListEmptyComponent={<MascotMessage mood="sleepy" title={t("empty.title")} />}
         activationDistance={ACTIVATION_DISTANCE}
         windowSize={7}
-        onDragBegin={() => haptics.impact()}
+        // The scroller's own gesture, which a quick drag would otherwise begin.
+        enabled={liftedFrom !== rows}
+        onDragBegin={lift}
         onPlaceholderIndexChange={() => haptics.select()}
         onDragEnd={drop}
         onEndReached={() => to < list.length && setTo(to + STRETCH)}
