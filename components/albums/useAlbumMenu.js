@@ -37,7 +37,7 @@ export default function useAlbumMenu(album) {
         { value: "delete", icon: "trash-can-outline", label: t("delete.action") }
       ]
     });
-    if (choice === "rename") await naming.rename(album);
+    if (choice === "rename") naming.rename(album);
     if (choice === "cover") router.navigate(`/albums/${album.id}/cover`);
     if (choice === "delete") await deleteAlbum();
   });

@@ -10,8 +10,13 @@ export default function useAsking() {
 
   return {
     question: asked?.question,
+    /** Differs for one asked while the last is still fading. */
+    number: asked?.number,
     answer,
-    ask: (question = {}) => new Promise((resolve) => setAsked({ question, resolve, isOpen: true })),
+    ask: (question = {}) =>
+      new Promise((resolve) =>
+        setAsked((last) => ({ number: (last?.number ?? 0) + 1, question, resolve, isOpen: true }))
+      ),
     overlay: {
       visible: Boolean(asked?.isOpen),
       onClose: () => asked.isOpen && answer(null),

@@ -6,10 +6,10 @@ import useAsking from "./useAsking.js";
 import WritingDialog from "./WritingDialog.jsx";
 
 function useWritingDialog(field) {
-  const { ask, ...asking } = useAsking();
+  const { ask, number, ...asking } = useAsking();
   return {
     ask: (question) => ask({ ...field, ...question }),
-    element: asking.question && <WritingDialog {...asking} />
+    element: asking.question && <WritingDialog key={number} {...asking} />
   };
 }
 

@@ -84,7 +84,10 @@ test("an album, from its making to its deletion", async (t) => {
     await becomes(onPage, [2, 3]);
     await press("2 May 2026. Write a caption");
     await field.fill("Kalta minor");
-    await press("Save");
+    await press("Save", "3 May 2026. Write a caption");
+    await find("dialog", "3 May 2026").waitFor();
+    assert.equal(await field.inputValue(), "");
+    await press("Cancel");
     await field.waitFor({ state: "detached" });
     await find("button", "Kalta minor, 2 May 2026. Edit caption").waitFor();
     assert.deepEqual(await app.accessibilityFaults(), []);

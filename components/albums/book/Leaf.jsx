@@ -72,7 +72,7 @@ export default function Leaf({ page, position, width, height, isCurrent, childre
         style={[styles.window, { inset: -margin }, !isCurrent && styles.untouchable, windowed]}
       >
         <Animated.View testID={isCurrent ? "page" : undefined} style={[sheet, front]}>
-          <Paper />
+          <Paper fibres />
           {children}
         </Animated.View>
         <Animated.View testID="page-back" style={[sheet, styles.untouchable, back]}>

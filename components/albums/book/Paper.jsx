@@ -14,13 +14,15 @@ const FIBRES = Array.from({ length: 260 }, (_, fibre) => {
   return `M${x} ${y}q${curve.join(" ")}`;
 }).join("");
 
-/** A blank right-hand page of mulberry paper, filling its parent. */
-function Paper() {
+/** A blank right-hand page, filling its parent. Its mulberry `fibres` cost a page-sized bitmap. */
+function Paper({ fibres }) {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.paper]}>
-      <Svg width="100%" height="100%" viewBox="-180 -290 360 580" preserveAspectRatio="none">
-        <Path d={FIBRES} fill="none" stroke={paper.fibre} strokeOpacity={0.3} strokeWidth={0.5} />
-      </Svg>
+      {fibres && (
+        <Svg width="100%" height="100%" viewBox="-180 -290 360 580" preserveAspectRatio="none">
+          <Path d={FIBRES} fill="none" stroke={paper.fibre} strokeOpacity={0.3} strokeWidth={0.5} />
+        </Svg>
+      )}
       <LinearGradient {...lighting.gutter} style={styles.gutter} />
     </View>
   );
