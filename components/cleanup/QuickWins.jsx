@@ -1,5 +1,4 @@
 import { useRouter } from "expo-router";
-import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import colors from "../../constants/colors.js";
@@ -7,7 +6,6 @@ import { space } from "../../constants/layout.js";
 import { useCollection } from "../../contexts/CollectionContext.js";
 import useLiveInFront from "../../contexts/useLiveInFront.js";
 import { LARGEST, OLD_SCREENSHOTS } from "../../gallery/cleanup/piles.js";
-import { UNREVIEWED } from "../../gallery/cleanup/review.js";
 import Row from "../common/Row.jsx";
 import Section from "../common/Section.jsx";
 import Text from "../common/Text.jsx";
@@ -38,13 +36,7 @@ function QuickWin({ pileKey, icon }) {
   const router = useRouter();
   const inWords = useTotalWords();
   const { cleanup } = useCollection();
-  const total = useLiveInFront(
-    useCallback(() => {
-      const counted = cleanup.pile(pileKey).total(UNREVIEWED);
-      // Which photos are the largest is not known until every one is measured.
-      return pileKey === LARGEST ? { ...counted, unmeasured: cleanup.isCounting.value } : counted;
-    }, [cleanup, pileKey])
-  );
+  const total = useLiveInFront(cleanup.quickWins[pileKey]);
   const { count, unmeasured } = total;
   const whyNone = t(unmeasured ? "measuring" : "nothingToReview");
 

@@ -57,7 +57,17 @@ export default function createCleanup(context) {
 
   return {
     review,
-    isCounting: sizeCount.isCounting,
+
+    /** By pile, the tracked total of what it has left to review. */
+    quickWins: {
+      [LARGEST]() {
+        census.track();
+        // Which photos are the largest is not known until every one is measured.
+        const unmeasured = Number(sizeCount.isCounting.value);
+        return { ...library.sizes.totalOf(shortlist.largest()), unmeasured };
+      },
+      [OLD_SCREENSHOTS]: () => census.inOldScreenshots([UNREVIEWED])
+    },
 
     /** By `LARGEST`, `OLD_SCREENSHOTS` or a month's key. Null for anything else. */
     pile(key) {

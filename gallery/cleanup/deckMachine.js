@@ -57,7 +57,7 @@ export default setup({
   guards: {
     isSaving: ({ context }) => context.unsaved.length > 0,
     isSaved: ({ context }) => context.unsaved.length === 0,
-    hasCards: ({ context }) => context.hand.length > 0,
+    isSpent: ({ context }) => context.hand.length === 0,
     isInHand: ({ context, event }) => cardsOf(context).includes(event.id),
     canUndo: ({ context }) => lastSwipeOf(context) !== undefined
   },
@@ -102,24 +102,25 @@ export default setup({
       }
     }
   },
-  initial: "settled",
+  initial: "choosing",
   states: {
-    settled: {
-      always: { guard: "isSaving", target: "saving" },
-      on: { CHANGED: { target: ".dealt", actions: "deal" } },
-      initial: "dealt",
-      states: {
-        dealt: { always: [{ guard: "hasCards", target: "choosing" }, { target: "finished" }] },
-        choosing: {},
-        finished: { tags: "finished" }
-      }
+    choosing: {
+      always: [
+        { guard: "isSaving", target: "saving" },
+        { guard: "isSpent", target: "finished" }
+      ],
+      on: { CHANGED: { actions: "deal" } }
     },
     saving: {
-      always: { guard: "isSaved", target: "settled" },
+      always: { guard: "isSaved", target: "choosing" },
       on: {
         SAVED: { actions: ["stopWaiting", "record", "deal"] },
         FAILED: { actions: ["stopWaiting", "deal"] }
       }
+    },
+    finished: {
+      always: { guard: "isSaving", target: "saving" },
+      on: { CHANGED: { target: "choosing", actions: "deal" } }
     }
   }
 });

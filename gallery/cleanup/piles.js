@@ -38,7 +38,6 @@ export function oldScreenshotsPile({ library, review, census, oldBefore }) {
 
 /** One round: the largest photos that are unreviewed when the pile is made. */
 export function largestPile({ library, review, census, shortlist }) {
-  census.track();
   const ids = shortlist.largest();
   function inStates(states) {
     census.track();

@@ -30,7 +30,7 @@ export default function createReview({ store, library, trash }) {
     /** Null for a photo that is gone, out of sight or in the vault. */
     stateOf(id) {
       if (library.isVisible(id)) return isKept(id) ? KEPT : UNREVIEWED;
-      return trash.has(id) ? DELETED : null;
+      return library.isInTrash(id) ? DELETED : null;
     },
 
     judge: ({ id, verdict }) =>

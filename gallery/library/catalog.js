@@ -65,6 +65,9 @@ export default function createCatalog({ store, services }) {
       /** Null unless the photo is in the library: not trashed, in the vault or out of sight. */
       photo: (id) => (isVisible(id) ? present(id) : null),
 
+      /** Whether `trashedPhoto` would give one. Untracked. */
+      isInTrash: (id) => trashedAt.peek(id) !== undefined && passesGate(records.peek(id)),
+
       trashedPhoto: (id) => (trashedAt.get(id) === undefined ? null : present(id)),
 
       /** Untracked, for use in `group`. */

@@ -21,7 +21,7 @@ export default function createEntries({ store, library, services, presence }) {
     }
     let isChanged = false;
     for (const id of touched) {
-      const isShown = library.trashedPhoto(id) !== null;
+      const isShown = library.isInTrash(id);
       isChanged ||= isShown !== shown.has(id);
       shown[isShown ? "add" : "delete"](id);
       hidden[!isShown && trashedAt.peek(id) !== undefined ? "add" : "delete"](id);
@@ -49,9 +49,6 @@ export default function createEntries({ store, library, services, presence }) {
     queries: {
       list: () => list.value,
       total: () => total.value,
-
-      /** Untracked. */
-      has: (id) => shown.has(id),
 
       daysLeft(id) {
         trackReturns();

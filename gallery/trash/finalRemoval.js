@@ -67,7 +67,7 @@ export default function createFinalRemoval({ store, library, services }) {
     async clearGone(ids) {
       const present = new Set(idsOf((await library.lookFor(photosOf(ids))).present));
       const isSettled = (id) =>
-        !library.trashedPhoto(id) && setAsideFor.peek(id) === trashedAt.peek(id);
+        !library.isInTrash(id) && setAsideFor.peek(id) === trashedAt.peek(id);
       const gone = ids.filter((id) => !present.has(id) && !isSettled(id));
       if (gone.length) await library.withoutScanning(() => setAside(gone));
     }

@@ -6,7 +6,7 @@ import createFinalRemoval from "./finalRemoval.js";
 
 /** When photos leave the trash for good: at the owner's word, or once their days are up. */
 export default function createPurge(context, entries) {
-  const { services, presence, account } = context;
+  const { services, library, presence, account } = context;
   const { clock, photos } = services;
   const removal = createFinalRemoval(context);
   const inTurn = pLimit(1);
@@ -17,7 +17,7 @@ export default function createPurge(context, entries) {
     [...ids].filter((id) => entries.dueAt(id) <= clock.now() && entries.dueAt(id) > excusedUntil);
 
   async function remove(ids, { isDue }) {
-    const trashed = ids.filter(entries.queries.has);
+    const trashed = ids.filter(library.isInTrash);
     if (!trashed.length) return null;
     // Each prompt ends in a return to the app, which must not raise it again. A day more covers
     // the rest of one sitting's swipes, which fall due moments apart.

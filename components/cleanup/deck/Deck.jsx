@@ -23,7 +23,7 @@ export default function Deck({ pile }) {
   const { context } = state;
   const { hand, heard, swipes, unsaved } = context;
   const ids = useMemo(() => cardsOf(context), [context]);
-  const isFinished = state.hasTag("finished");
+  const isFinished = state.matches("finished");
 
   const handlers = useMemo(
     () => ({

@@ -12,7 +12,7 @@ export default function openDeck({ cleanup, gallery }, key) {
     actor,
     pile,
     cards,
-    isFinished: () => actor.getSnapshot().hasTag("finished"),
+    isFinished: () => actor.getSnapshot().matches("finished"),
     undo: () => actor.send({ type: "UNDO" }),
 
     /** Swipes the top card and gives its id, without waiting for the save. */
