@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import colors from "../../constants/colors.js";
-import { radius, shadow, space } from "../../constants/layout.js";
+import { asTallAsContent, radius, shadow, space } from "../../constants/layout.js";
 import Button from "./Button.jsx";
 import Overlay from "./Overlay.jsx";
 import Text from "./Text.jsx";
@@ -21,7 +21,11 @@ export default function Dialog({
   return (
     <Overlay label={title} style={styles.middle} {...overlay}>
       <View style={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.words}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={asTallAsContent}
+          contentContainerStyle={styles.words}
+        >
           <Text role="heading" variant="heading" centered>
             {title}
           </Text>

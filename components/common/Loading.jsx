@@ -8,7 +8,12 @@ export default function Loading({ message }) {
   const { t } = useTranslation();
   return (
     <View style={styles.room}>
-      <ActivityIndicator size="large" color={colors.rose} aria-label={t("loading")} />
+      <ActivityIndicator
+        size="large"
+        color={colors.rose}
+        accessible
+        accessibilityLabel={t("loading")}
+      />
       {message && (
         <Text color="secondText" centered>
           {message}

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import colors from "../../constants/colors.js";
 import { space } from "../../constants/layout.js";
+import { SECOND } from "../../constants/time.js";
 import Toast from "./Toast.jsx";
 
 /**
@@ -20,14 +21,26 @@ export default function Overlay({ visible, label, onClose, onClosed, style, chil
     wasVisible.current = visible;
   }, [visible]);
 
+  // Over another one, or over a sheet of its own, iOS silently fails to show it, and never retries.
+  const [attempt, setAttempt] = useState(0);
+  const [isShown, setIsShown] = useState(false);
+  if (isShown && !visible) setIsShown(false);
+  useEffect(() => {
+    if (Platform.OS !== "ios" || !visible || isShown) return;
+    const retry = setTimeout(() => setAttempt(attempt + 1), 1.5 * SECOND);
+    return () => clearTimeout(retry);
+  }, [visible, isShown, attempt]);
+
   return (
     <Modal
+      key={attempt}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
       aria-label={label}
       visible={visible}
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}
       onDismiss={onClosed}
     >

@@ -8,7 +8,14 @@ import useBottomInset from "../../contexts/useBottomInset.js";
  * A screen's frame. With `scrolls` the body has gutters and stays clear of the home bar and the
  * keyboard. Without, it is bare, for a list that pads its own end by `useBottomInset()`.
  */
-export default function Page({ header, footer, scrolls, contentStyle, children }) {
+export default function Page({
+  header,
+  footer,
+  scrolls,
+  avoidsKeyboard = scrolls,
+  contentStyle,
+  children
+}) {
   const { top } = useSafeAreaInsets();
   const bottom = useBottomInset();
   const paddingBottom = space.list + (footer ? 0 : bottom);
@@ -16,7 +23,7 @@ export default function Page({ header, footer, scrolls, contentStyle, children }
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      enabled={Boolean(scrolls)}
+      enabled={Boolean(avoidsKeyboard)}
       style={[styles.page, !header && { paddingTop: top }]}
     >
       {header}

@@ -6,7 +6,7 @@ import Row from "./Row.jsx";
 export default function SwitchRow({ label, value, onValueChange, disabled, ...rest }) {
   const toggle = (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
       value={value}
       onValueChange={onValueChange}
       disabled={disabled}

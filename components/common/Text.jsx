@@ -22,6 +22,8 @@ export default function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      // A phone's Text ignores `aria-live`.
+      accessibilityLiveRegion={rest.role === "alert" ? "polite" : rest["aria-live"]}
       style={[
         type[variant],
         { color: colors[color] },

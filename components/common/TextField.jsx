@@ -1,5 +1,5 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, useState } from "react";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import colors from "../../constants/colors.js";
 import { radius, size, space } from "../../constants/layout.js";
 import characterCount from "../../utils/characterCount.js";
@@ -11,6 +11,11 @@ export default function TextField({ label, value, hint, error, limit, style, ...
   const [isFocused, setIsFocused] = useState(false);
   const length = limit ? characterCount(value.trim()) : 0;
   const isTooLong = length > limit;
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
 
   return (
     <View style={[styles.field, style]}>

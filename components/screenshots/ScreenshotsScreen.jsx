@@ -57,7 +57,11 @@ export default function ScreenshotsScreen() {
   };
 
   return (
-    <Page header={band} footer={<SelectionFooter selection={selection} actions={actions} />}>
+    <Page
+      avoidsKeyboard
+      header={band}
+      footer={<SelectionFooter selection={selection} actions={actions} />}
+    >
       <PhotoAccessGate showsLimited>
         <CategoryChips counts={counts} query={query} selected={category} onSelect={setCategory} />
         {query ? (
