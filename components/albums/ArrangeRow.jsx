@@ -28,7 +28,7 @@ export default function ArrangeRow({ albumId, id, isHeld, onHold, onPress, onUp,
   return (
     <View testID={isHeld ? "lifted" : "arranged"} style={[styles.row, isHeld && styles.held]}>
       <Touchable
-        aria-label={caption ? `${photo}. ${caption}` : photo}
+        aria-label={caption ? `${caption}, ${format.dateTime(shown.takenAt)}` : photo}
         delayLongPress={HOLD}
         onLongPress={onHold}
         onPress={onPress}
@@ -39,7 +39,7 @@ export default function ArrangeRow({ albumId, id, isHeld, onHold, onPress, onUp,
           <Thumbnail uri={shown.uri} fromTop={shown.isScreenshot} style={styles.picture} />
         </View>
         <View style={styles.words}>
-          <Text variant="hand" numberOfLines={2} style={styles.writing}>
+          <Text variant="hand" numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.writing}>
             {caption || format.day(shown.takenAt)}
           </Text>
           <Text variant="caption" color="secondText">

@@ -9,28 +9,23 @@ import Touchable from "../common/Touchable.jsx";
 import Cover, { suitsLabel } from "./cover/Cover.jsx";
 
 export default function ShelvedAlbum({ id, width, style }) {
-  const { t } = useTranslation("albums");
+  const { t } = useTranslation();
   const router = useRouter();
   const { albums } = useCollection();
   const { fontScale } = useWindowDimensions();
   const album = useLive(() => albums.get(id), [albums, id]);
   if (!album) return null;
 
-  const photos = t("common:photos", { count: album.count });
   return (
-    <Touchable
-      aria-label={t("summary", { name: album.name, photos })}
-      onPress={() => router.navigate(`/albums/${id}`)}
-      style={style}
-    >
+    <Touchable onPress={() => router.navigate(`/albums/${id}`)} style={style}>
       <Cover album={album} width={width} style={styles.cover} />
       {!suitsLabel(album.name, fontScale) && (
-        <Text variant="small" centered>
+        <Text aria-hidden variant="small" centered numberOfLines={4}>
           {album.name}
         </Text>
       )}
       <Text variant="small" color="secondText" centered>
-        {photos}
+        {t("photos", { count: album.count })}
       </Text>
     </Touchable>
   );

@@ -6,9 +6,9 @@ import SandiqError from "../../utils/SandiqError.js";
 import Dialog from "../common/Dialog.jsx";
 import TextField from "../common/TextField.jsx";
 
-/** One line of text. It stays open, with the reason beside the field, until `save` succeeds. */
+/** A short text. It stays open, with the reason beside the field, until `save` succeeds. */
 export default function WritingDialog({ question, answer, overlay }) {
-  const { title, label, limit, initial = "", confirmLabel, save } = question;
+  const { title, label, limit, multiline, initial = "", confirmLabel, save } = question;
   const { t } = useTranslation("albums");
   const [text, setText] = useState(initial);
   const [refusal, setRefusal] = useState(null);
@@ -55,6 +55,7 @@ export default function WritingDialog({ question, answer, overlay }) {
         label={label}
         value={text}
         limit={limit}
+        multiline={multiline}
         error={refusal}
         enterKeyHint="done"
         submitBehavior="submit"

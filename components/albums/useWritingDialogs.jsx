@@ -38,7 +38,8 @@ export function useCaptionDialog(albumId) {
   const format = useFormat();
   const { ask, element } = useWritingDialog({
     label: t("caption.label"),
-    limit: MAX_CAPTION_LENGTH
+    limit: MAX_CAPTION_LENGTH,
+    multiline: true
   });
 
   return {

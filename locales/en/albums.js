@@ -5,7 +5,6 @@ export default {
   create: "Create",
   rename: "Rename",
   options: "Album options",
-  summary: "{{name}}, {{photos}}",
   none: {
     title: "No albums yet",
     message: "Gather a trip, a wedding or a whole year in a book with pages to turn."
@@ -26,7 +25,7 @@ export default {
   caption: {
     label: "Caption",
     write: "{{date}}. Write a caption",
-    edit: "{{caption}}, {{date}}. Edit caption"
+    edit: "Edit caption"
   },
   add: {
     action: "Add to album",

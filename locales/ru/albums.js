@@ -5,7 +5,6 @@ export default {
   create: "Создать",
   rename: "Переименовать",
   options: "Действия с альбомом",
-  summary: "{{name}}, {{photos}}",
   none: {
     title: "Альбомов пока нет",
     message: "Соберите поездку, свадьбу или целый год в альбом, который можно листать."
@@ -26,7 +25,7 @@ export default {
   caption: {
     label: "Подпись",
     write: "{{date}}. Подписать",
-    edit: "{{caption}}, {{date}}. Изменить подпись"
+    edit: "Изменить подпись"
   },
   add: {
     action: "В альбом",

@@ -5,7 +5,6 @@ export default {
   create: "Yaratish",
   rename: "Nomini oʻzgartirish",
   options: "Albom amallari",
-  summary: "{{name}}, {{photos}}",
   none: {
     title: "Hali albom yoʻq",
     message: "Sayohat, toʻy yoki butun bir yilni varaqlab koʻriladigan albomga jamlang."
@@ -26,7 +25,7 @@ export default {
   caption: {
     label: "Izoh",
     write: "{{date}}. Izoh yozish",
-    edit: "{{caption}}, {{date}}. Izohni tahrirlash"
+    edit: "Izohni tahrirlash"
   },
   add: {
     action: "Albomga qoʻshish",

@@ -27,7 +27,8 @@ export default function Note({ caption, date, hand, room, textAlign, tilt, ...re
 
   return (
     <Touchable
-      aria-label={t(caption ? "caption.edit" : "caption.write", { caption, date })}
+      aria-label={caption ? undefined : t("caption.write", { date })}
+      accessibilityHint={caption ? t("caption.edit") : undefined}
       style={[styles.note, place, { transform: [{ rotate: `${tilt}deg` }] }]}
       {...rest}
     >

@@ -26,7 +26,12 @@ export default function Cover({ album, width, style }) {
   const fontSize = width * (name.length > SHORT_NAME ? 0.115 : 0.135);
 
   return (
-    <View aria-hidden style={[styles.book, { width, height: width * TALLNESS }, style]}>
+    <View
+      accessible
+      role="img"
+      aria-label={name}
+      style={[styles.book, { width, height: width * TALLNESS }, style]}
+    >
       <View style={[styles.board, styles.back, { backgroundColor: CLOTHS[cloth].spine }]} />
       <View style={styles.pages} />
       <View style={[styles.board, styles.front]}>
