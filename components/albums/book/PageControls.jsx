@@ -47,7 +47,8 @@ export default function PageControls({ page, pageCount, onTurn }) {
       <GestureDetector gesture={Gesture.Race(slide, tap)}>
         <View
           accessible
-          role="slider"
+          // As a `role`, "slider" gives VoiceOver nothing to move.
+          accessibilityRole="adjustable"
           aria-label={place}
           aria-valuemin={1}
           aria-valuemax={pageCount}
