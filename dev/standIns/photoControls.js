@@ -56,6 +56,11 @@ export default function createPhotoControls({ clock, habits, library, runningApp
       announce();
       return newIds;
     },
+    rotateIds() {
+      const newIds = controls.reindex();
+      const oldIds = [...newIds.keys()];
+      oldIds.forEach((id, at) => library.change(newIds.get(id), { assetId: oldIds.at(at - 1) }));
+    },
     reuseId(assetId, photo) {
       remove(assetId);
       library.change(controls.add(photo), { assetId });

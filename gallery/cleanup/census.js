@@ -1,5 +1,6 @@
 import { signal } from "@preact/signals-core";
 import withRoomFor from "../../utils/withRoomFor.js";
+import { monthOfKey } from "../library/months.js";
 import { addSize, emptyTotal } from "../library/sizes.js";
 import { DELETED, KEPT, UNREVIEWED } from "./review.js";
 
@@ -7,8 +8,7 @@ const STATE_NUMBERS = { [UNREVIEWED]: 1, [KEPT]: 2, [DELETED]: 3 };
 const UNCOUNTED = 0;
 const UNMEASURED = -1;
 
-const monthNumber = (date) => date.getFullYear() * 12 + date.getMonth();
-const bucketOf = (time, state) => monthNumber(new Date(time)) * 4 + STATE_NUMBERS[state];
+const bucketOf = (month, state) => month * 4 + STATE_NUMBERS[state];
 
 function sum(totals) {
   const whole = emptyTotal();
@@ -42,7 +42,7 @@ export default function createCensus(library, { stateOf, isOldScreenshot }) {
 
   function recountOne(id) {
     const state = stateOf(id);
-    const bucket = state ? bucketOf(library.takenAt(id), state) : UNCOUNTED;
+    const bucket = state ? bucketOf(library.monthOf(id), state) : UNCOUNTED;
     const size = library.sizes.table.peek(id) ?? UNMEASURED;
     const oldState = state && isOldScreenshot(id) ? STATE_NUMBERS[state] : UNCOUNTED;
     if (bucket === buckets[id] && size === sizes[id] && oldState === oldStates[id]) return false;
@@ -70,9 +70,9 @@ export default function createCensus(library, { stateOf, isOldScreenshot }) {
       return changed;
     },
 
-    inMonth(start, states) {
+    inMonth(key, states) {
       track();
-      return sum(states.map((state) => byMonth.get(bucketOf(start, state))));
+      return sum(states.map((state) => byMonth.get(bucketOf(monthOfKey(key), state))));
     },
 
     inOldScreenshots(states) {

@@ -11,14 +11,12 @@ export const firstOlderThan = (time, timeline, { takenAt }) =>
   firstIndexWhere(timeline.length, (index) => takenAt(timeline.at(index)) < time);
 
 export function monthPile({ library, review, census }, key) {
-  const [year, month] = key.split("-");
-  const start = new Date(year, month - 1).getTime();
   const idsIn = (timeline) => timeline.months.find((each) => each.key === key)?.ids ?? [];
   return {
     key,
     isMonth: true,
     upcoming: (count) => idsIn(review.unreviewed()).slice(0, count),
-    total: (...states) => census.inMonth(start, states),
+    total: (...states) => census.inMonth(key, states),
     startOver: () => review.forget(idsIn(library.photos()))
   };
 }

@@ -13,8 +13,8 @@ export default function createSizeCount({ library, trash, report }, census) {
 
   async function countOnce() {
     await library.sizes.measureSlowly(trash.list());
-    for (const { start, ids } of library.photos().months) {
-      if (!census.inMonth(start, [UNREVIEWED, KEPT]).unmeasured) continue;
+    for (const { key, ids } of library.photos().months) {
+      if (!census.inMonth(key, [UNREVIEWED, KEPT]).unmeasured) continue;
       isCounting.value = true;
       await library.sizes.measureSlowly(ids);
     }

@@ -61,6 +61,7 @@ export default function createCatalog({ store, services }) {
       trashedAt,
       isVisible,
       takenAt: index.takenAt,
+      monthOf: index.monthOf,
 
       /** Null unless the photo is in the library: not trashed, in the vault or out of sight. */
       photo: (id) => (isVisible(id) ? present(id) : null),

@@ -5,7 +5,7 @@ import createTimelineBuilder from "./timelineBuilder.js";
 const NO_GROUP = 0;
 
 /** Photos divided by `groupOf(id)`, with a timeline for each group. */
-export default function createGrouping(groupOf, takenAt) {
+export default function createGrouping(groupOf, calendar) {
   const groups = [{}];
   const numbers = new Map();
   const moves = signal(0);
@@ -17,7 +17,7 @@ export default function createGrouping(groupOf, takenAt) {
   function numberOf(key) {
     if (!key) return NO_GROUP;
     if (!numbers.has(key)) {
-      numbers.set(key, groups.push({ key, ...createTimelineBuilder(takenAt) }) - 1);
+      numbers.set(key, groups.push({ key, ...createTimelineBuilder(calendar) }) - 1);
     }
     return numbers.get(key);
   }

@@ -10,9 +10,6 @@ function agreeingTraits(photo, asset) {
 /** Whether an asset is still the photo on record. Ask before every delete. */
 export const isSamePhoto = (photo, asset) => agreeingTraits(photo, asset) === 3;
 
-/** Under one asset id, a rename, a crop or a corrected date changes one trait of the three. */
-export const isSameOrEdited = (photo, asset) => agreeingTraits(photo, asset) >= 2;
-
-/** Recognises a photo under a new asset id. Null when too little is known of it. */
-export const fingerprintOf = ({ name, width, height, date }) =>
-  name && date ? [date, width, height, name].join("\t") : null;
+/** Under one asset id, an edit keeps the name, and a rename keeps all the rest. */
+export const mayBeEdited = (photo, asset) =>
+  Boolean(photo.name && photo.name === asset.name) || agreeingTraits(photo, asset) >= 2;

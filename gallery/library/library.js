@@ -1,6 +1,7 @@
 import { computed, signal } from "@preact/signals-core";
 import { PAGE_SIZE } from "../storage/table.js";
 import createCatalog from "./catalog.js";
+import eraseTraces from "./eraseTraces.js";
 import createRemoval from "./removal.js";
 import createScanner, { grantsAccess } from "./scanner.js";
 import createSizes from "./sizes.js";
@@ -10,13 +11,21 @@ const ALL = "all";
 
 /** The phone's photos, as every other feature sees them. */
 export default function createLibrary(context) {
-  const { store } = context;
+  const { store, services } = context;
   const catalog = createCatalog(context);
   const { group, isScreenshot } = catalog.forFeatures;
   const firstScreen = store.record("firstScreen", { pages: [] });
   const photos = group(() => ALL);
   const screenshots = group((id) => isScreenshot(id) && ALL);
   const isLoaded = signal(false);
+  const removal = createRemoval(context);
+  const zoneOffset = () => new Date(services.clock.now()).getTimezoneOffset();
+  let filedAtOffset = zoneOffset();
+
+  function followTimeZone() {
+    if (filedAtOffset !== zoneOffset()) catalog.index.refile();
+    filedAtOffset = zoneOffset();
+  }
 
   async function rememberFirstScreen() {
     const newest = photos.timeline(ALL).slice(0, FIRST_SCREEN_PHOTOS);
@@ -31,7 +40,8 @@ export default function createLibrary(context) {
   return {
     ...catalog.forFeatures,
     ...scanner.forFeatures,
-    ...createRemoval(context),
+    ...removal,
+    eraseTraces: (photos, sparedIds) => eraseTraces({ store, catalog, removal }, photos, sparedIds),
     isLoaded,
     hasAccess: computed(() => grantsAccess(scanner.forFeatures.access.value)),
     photos: () => photos.timeline(ALL),
@@ -49,6 +59,9 @@ export default function createLibrary(context) {
       isLoaded.value = true;
     },
 
-    resume: scanner.forFeatures.refresh
+    resume() {
+      followTimeZone();
+      return scanner.forFeatures.refresh();
+    }
   };
 }

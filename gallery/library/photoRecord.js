@@ -5,7 +5,16 @@ const SCREENSHOT = 1;
 const MISSING = 2;
 const KEEPS_DATE = 4;
 
-export const dateOf = (asset) => asset.createdAt || asset.modifiedAt || null;
+const EARLIEST = Date.UTC(1800, 0);
+const LATEST = Date.UTC(2200, 0);
+
+// Some apps write seconds for milliseconds, which gives January 1970, and some write nanoseconds.
+const isBelievable = (time) => Math.abs(time) > 2 ** 31 && time > EARLIEST && time < LATEST;
+
+function dateOf({ createdAt, modifiedAt }) {
+  if (isBelievable(createdAt)) return createdAt;
+  return isBelievable(modifiedAt) ? modifiedAt : null;
+}
 
 /** What tells one photo from another. `date` is the system's; a record adds `takenAt`, ours. */
 export const identityOf = (asset) => ({
@@ -48,3 +57,10 @@ export function assetIdOfRecord(record) {
   const start = record.indexOf("\t", 2) + 1;
   return record.slice(start, record.indexOf("\t", start));
 }
+
+/** Recognises a photo under a new asset id. Null when too little is known of it. */
+export const fingerprintOf = ({ name, width, height, date }) =>
+  name && date ? [date, width, height, name].join("\t") : null;
+
+export const fingerprintOfRecord = (record) =>
+  record.slice(record.indexOf("\t", record.indexOf("\t", 2) + 1) + 1);

@@ -1,8 +1,10 @@
-import { fingerprintOf, isSameOrEdited, isSamePhoto } from "./identity.js";
+import { isSamePhoto, mayBeEdited } from "./identity.js";
 import {
   assetIdOfRecord,
   decodeRecord,
   encodeRecord,
+  fingerprintOf,
+  fingerprintOfRecord,
   identityOf,
   isMissingRecord
 } from "./photoRecord.js";
@@ -20,9 +22,10 @@ export default async function createReconciler({ catalog, store, clock }) {
   const knownCount = store.lengthOf(records);
   const seen = new Uint8Array(knownCount);
   const idsByAsset = new Map();
-  // New assets that look like a record. Only the whole listing tells a return from a copy.
-  const lookAlikes = new Map();
-  const lookAlikeCounts = new Map();
+  // Assets that look like a record or like an edit of one. Only the whole listing tells a return
+  // from a copy, or an edit from a neighbour in a burst that was given the same id.
+  const doubtful = new Map();
+  const doubtfulCounts = new Map();
   let idsByFingerprint;
   let presentCount = 0;
 
@@ -40,11 +43,8 @@ export default async function createReconciler({ catalog, store, clock }) {
     if (!isMissingRecord(record) || !idsByAsset.has(assetId)) idsByAsset.set(assetId, id);
   });
 
-  function recognise(asset) {
-    const id = idsByAsset.get(asset.assetId);
-    const photo = id !== undefined && records.peek(id) && decodeRecord(records.peek(id));
-    return photo && isSameOrEdited(photo, asset) ? { id, photo } : null;
-  }
+  const isUnclaimed = (id) => !seen[id] && records.peek(id) !== undefined;
+  const isThoughtPresent = (id) => isUnclaimed(id) && !isMissingRecord(records.peek(id));
 
   const recordOf = (asset, isScreenshot, { keepsDate, takenAt } = {}) => {
     const identity = identityOf(asset);
@@ -65,75 +65,87 @@ export default async function createReconciler({ catalog, store, clock }) {
     if (photo.assetId !== asset.assetId) draft.remove(forFeatures.trashedAt, id);
     if (!isSamePhoto(photo, asset)) forgetContent(draft, id);
     if (photo.isMissing) presentCount++;
+    seen[id] = 1;
     draft.set(records, id, recordOf(asset, isScreenshot, photo));
   }
 
-  function addOrHold(draft, asset, isScreenshot) {
+  function addOrHold(draft, { asset, editedId }, isScreenshot) {
     const fingerprint = idsByFingerprint.size ? fingerprintOf(identityOf(asset)) : null;
-    if (!idsByFingerprint.has(fingerprint)) return add(draft, asset, isScreenshot);
-    if (!lookAlikes.has(asset.assetId)) {
-      lookAlikeCounts.set(fingerprint, (lookAlikeCounts.get(fingerprint) ?? 0) + 1);
-    }
-    lookAlikes.set(asset.assetId, { asset, isScreenshot, fingerprint });
+    const alikeIds = idsByFingerprint.get(fingerprint);
+    if (!alikeIds && editedId === undefined) return add(draft, asset, isScreenshot);
+    doubtfulCounts.set(alikeIds, (doubtfulCounts.get(alikeIds) ?? 0) + 1);
+    doubtful.set(asset.assetId, { asset, isScreenshot, alikeIds, editedId });
   }
 
   async function indexFingerprints() {
     idsByFingerprint = new Map();
     await eachRecord((id, record) => {
-      const fingerprint = !seen[id] && fingerprintOf(decodeRecord(record));
-      if (fingerprint) addTo(idsByFingerprint, fingerprint, id);
+      if (!seen[id]) addTo(idsByFingerprint, fingerprintOfRecord(record), id);
     });
   }
 
   return {
-    /** Saves what is new or changed among the assets, and returns how many those were. */
+    /** Saves what is surely new or changed among the assets. Returns how many were not as recorded. */
     async take(assets, isScreenshot) {
       const changed = [];
       const unknown = new Map();
       for (const asset of assets) {
-        const { id, photo } = recognise(asset) ?? {};
-        if (!photo) {
-          unknown.set(asset.assetId, asset);
+        const id = idsByAsset.get(asset.assetId);
+        const photo = id !== undefined && records.peek(id) && decodeRecord(records.peek(id));
+        const isSame = photo && isSamePhoto(photo, asset);
+        // An asset can be met twice, and edited in between. The later sight counts.
+        if (photo) seen[id] = Number(isSame);
+        if (!isSame) {
+          const editedId = photo && mayBeEdited(photo, asset) ? id : undefined;
+          if (!doubtful.has(asset.assetId)) unknown.set(asset.assetId, { asset, editedId });
           continue;
         }
-        if (id < knownCount) seen[id] = 1;
+        doubtful.delete(asset.assetId);
         const isOutdated =
           photo.isMissing ||
           photo.isScreenshot !== isScreenshot(asset) ||
-          (asset.width && !photo.width) ||
-          !isSamePhoto(photo, asset);
+          (asset.width && !photo.width);
         if (isOutdated) changed.push({ id, asset });
       }
       if (unknown.size && !idsByFingerprint) await indexFingerprints();
       if (changed.length || unknown.size) {
         await store.change((draft) => {
           changed.forEach(({ id, asset }) => update(draft, id, asset, isScreenshot(asset)));
-          unknown.forEach((asset) => addOrHold(draft, asset, isScreenshot(asset)));
+          unknown.forEach((one) => addOrHold(draft, one, isScreenshot(one.asset)));
         });
       }
       return changed.length + unknown.size;
     },
 
-    accountsFor: (count) => presentCount === count && lookAlikes.size === 0,
+    /** Whether the count is explained, with nothing in doubt but edits. */
+    accountsFor: (count) =>
+      presentCount === count &&
+      [...doubtful.values()].every((one) => !one.alikeIds && isThoughtPresent(one.editedId)),
 
     /** The records thought to be on the phone that no asset has matched yet. */
     async unseen() {
       const found = [];
-      await eachRecord((id, record) => {
-        if (!seen[id] && !isMissingRecord(record)) found.push(id);
-      });
+      await eachRecord((id) => isThoughtPresent(id) && found.push(id));
       return found;
     },
 
-    lookAlikes: () => [...lookAlikes.values()],
+    doubtful: () => [...doubtful.values()],
 
-    /** Call once the unseen records are marked missing. */
-    settleLookAlike(draft, { asset, isScreenshot, fingerprint }) {
-      const missing = idsByFingerprint
-        .get(fingerprint)
-        .filter((id) => records.peek(id) && isMissingRecord(records.peek(id)));
-      const isOnlyMatch = missing.length === 1 && lookAlikeCounts.get(fingerprint) === 1;
-      if (isOnlyMatch) update(draft, missing[0], asset, isScreenshot);
+    /** Gives a doubtful asset to the record that it alone matches. Needs the whole listing. */
+    settleMatch(draft, { asset, isScreenshot, alikeIds }) {
+      if (!alikeIds || doubtfulCounts.get(alikeIds) > 1) return;
+      // A duplicate that left the phone earlier is no rival.
+      const justVanished = alikeIds.filter(isThoughtPresent);
+      const matches = justVanished.length ? justVanished : alikeIds.filter(isUnclaimed);
+      if (matches.length !== 1) return;
+      update(draft, matches[0], asset, isScreenshot);
+      doubtful.delete(asset.assetId);
+    },
+
+    /** What matched no record is an edit, unless the record's own photo was found elsewhere. */
+    settleRest(draft, { asset, isScreenshot, alikeIds, editedId }) {
+      const isEdit = isUnclaimed(editedId) && !alikeIds?.some(isUnclaimed);
+      if (isEdit) update(draft, editedId, asset, isScreenshot);
       else add(draft, asset, isScreenshot);
     }
   };

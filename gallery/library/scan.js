@@ -40,7 +40,10 @@ export default async function scan(context, { thorough, lastSummary, access, pau
   const reconciler = await createReconciler({ catalog, store, clock });
   const changes = await reconciler.take(recent, await screenshotRule(2 * RECENT_COUNT));
   catalog.index.publish();
-  if (!thorough && changes < RECENT_COUNT && reconciler.accountsFor(total)) return summary;
+  if (!thorough && changes < RECENT_COUNT && reconciler.accountsFor(total)) {
+    await changeEach(reconciler.doubtful(), reconciler.settleRest);
+    return summary;
+  }
 
   await pause();
   const isScreenshot = await screenshotRule(Infinity);
@@ -53,7 +56,7 @@ export default async function scan(context, { thorough, lastSummary, access, pau
   }
 
   // A page that shifted can skip a photo, so ask for each by id before calling it missing.
-  let unseen = await reconciler.unseen();
+  const unseen = await reconciler.unseen();
   const heldStill = listed === total && total === (await photos.count());
   if (unseen.length && (unseen.length <= FEW_ENOUGH_TO_RECHECK || !heldStill)) {
     for (const ids of chunks(unseen, LISTING_PAGE)) {
@@ -61,11 +64,11 @@ export default async function scan(context, { thorough, lastSummary, access, pau
       await reconciler.take((await photos.lookup(assetIds)).filter(Boolean), isScreenshot);
       await pause();
     }
-    unseen = await reconciler.unseen();
   }
   if ((await photos.access()) !== access) throw new SandiqError("interrupted");
 
-  await changeEach(unseen, catalog.markMissing);
-  await changeEach(reconciler.lookAlikes(), reconciler.settleLookAlike);
+  await changeEach(reconciler.doubtful(), reconciler.settleMatch);
+  await changeEach(reconciler.doubtful(), reconciler.settleRest);
+  if (unseen.length) await changeEach(await reconciler.unseen(), catalog.markMissing);
   return summary;
 }

@@ -1,12 +1,12 @@
 import { signal } from "@preact/signals-core";
-import { addMonths } from "date-fns/addMonths";
-import { lightFormat } from "date-fns/lightFormat";
-import { startOfMonth } from "date-fns/startOfMonth";
 import firstIndexWhere from "../../utils/firstIndexWhere.js";
+import { keyOfMonth, utcStartOfMonth } from "./months.js";
 import Timeline from "./Timeline.js";
 
+const emptyMonth = (month) => ({ key: keyOfMonth(month), start: utcStartOfMonth(month), ids: [] });
+
 /** Keeps one timeline current, at a cost that depends only on the months that change. */
-export default function createTimelineBuilder(takenAt) {
+export default function createTimelineBuilder({ takenAt, monthOf }) {
   const months = new Map();
   const published = signal(new Timeline());
   const newestFirst = (a, b) => takenAt(b) - takenAt(a) || a - b;
@@ -14,30 +14,25 @@ export default function createTimelineBuilder(takenAt) {
   let isStale = false;
 
   function splitByMonth(ids) {
-    const idsByStart = new Map();
-    let start = Infinity;
-    let end;
-    let neighbours;
+    const idsByMonth = new Map();
+    let month, neighbours;
     for (const id of ids) {
-      const time = takenAt(id);
-      // Neighbours mostly share a month, and calendar arithmetic is slow.
-      if (time < start || time >= end) {
-        start = startOfMonth(time).getTime();
-        end = startOfMonth(addMonths(start, 1)).getTime();
-        neighbours = idsByStart.get(start) ?? [];
-        idsByStart.set(start, neighbours);
+      if (monthOf(id) !== month) {
+        month = monthOf(id);
+        neighbours = idsByMonth.get(month) ?? [];
+        idsByMonth.set(month, neighbours);
       }
       neighbours.push(id);
     }
-    return idsByStart;
+    return idsByMonth;
   }
 
   function rewriteMonths(ids, rewrite) {
-    for (const [start, changed] of splitByMonth(ids)) {
-      const before = months.get(start) ?? { key: lightFormat(start, "yyyy-MM"), start, ids: [] };
+    for (const [month, changed] of splitByMonth(ids)) {
+      const before = months.get(month) ?? emptyMonth(month);
       const after = rewrite(before.ids, changed);
-      if (after.length) months.set(start, { ...before, ids: after });
-      else months.delete(start);
+      if (after.length) months.set(month, { ...before, ids: after });
+      else months.delete(month);
       length += after.length - before.ids.length;
       isStale = true;
     }

@@ -109,6 +109,9 @@ export default function createStore(database, clock) {
     /** Called after each load and save, before any signal's subscriber, with ids by table. */
     onChange: (listener) => void listeners.push(listener),
 
+    /** Tells those listeners of values that are unchanged, but now mean something else. */
+    announceAgain: (table, ids) => batch(() => announce(new Map([[table, ids]]))),
+
     async open() {
       const firstPage = planLoad([0], () => PAGE_SIZE);
       const stored = await readRows([MANIFEST, ...firstPage.keys]);

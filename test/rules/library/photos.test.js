@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY } from "../../../constants/time.js";
 import createSimulatedPhone from "../../../dev/standIns/simulatedPhone.js";
+import { UNREVIEWED } from "../../../gallery/cleanup/review.js";
 import { isSamePhoto } from "../../../gallery/library/identity.js";
 import looksLikeScreenshot from "../../../gallery/library/looksLikeScreenshot.js";
 import launchGallery, { idOf, leaveAndReturn, namesOf } from "../../support/launchGallery.js";
@@ -21,6 +22,41 @@ test("F4: a photo belongs to its local month", async (t) => {
     phone.photos.add({ createdAt });
     assert.deepEqual(monthsOf((await launchGallery(phone)).library), [month]);
   }
+});
+
+test("F4: after a flight, Library and Cleanup follow the new zone, and lists still change", async (t) => {
+  const zone = process.env.TZ ?? "";
+  t.after(() => (process.env.TZ = zone));
+  process.env.TZ = "Asia/Tashkent";
+  const phone = createSimulatedPhone();
+  const dates = ["2026-03-20", "2026-03-10", "2026-02-28T19:30:00Z"];
+  phone.photos.addMany(dates.map((createdAt) => ({ createdAt })));
+  const { library, trash, cleanup } = await launchGallery(phone);
+  const counts = () =>
+    library
+      .photos()
+      .months.map(({ key, ids }) => [key, ids.length, cleanup.pile(key).total(UNREVIEWED).count]);
+
+  process.env.TZ = "America/Los_Angeles";
+  const { undo } = await trash.add([library.photos().at(0)]);
+  assert.deepEqual(counts(), [["2026-03", 2, 2]]);
+
+  await leaveAndReturn(phone);
+  await undo();
+  assert.deepEqual(counts(), [
+    ["2026-03", 2, 2],
+    ["2026-02", 1, 1]
+  ]);
+});
+
+test("F5: a date that another app wrote in the wrong unit counts as none", async () => {
+  const phone = createSimulatedPhone({ now: "2026-06-15T09:00:00Z" });
+  const modifiedAt = phone.clock.now();
+  const dates = [-1, modifiedAt / 1e3, modifiedAt * 1e3, modifiedAt * 1e6, "0001-01-01"];
+  phone.photos.addMany(dates.map((createdAt) => ({ createdAt, modifiedAt })));
+  phone.photos.add({ createdAt: "1966-04-26", modifiedAt });
+  const { library } = await launchGallery(phone);
+  assert.deepEqual([monthsOf(library), library.photos().length], [["2026-06", "1966-04"], 6]);
 });
 
 test("F5: an undated screenshot takes its modification date, or the day it was first seen", async () => {
