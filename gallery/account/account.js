@@ -84,7 +84,8 @@ export default function createAccount(context) {
     async withToken(call) {
       const calling = session.value;
       try {
-        const token = await keychain.get(TOKEN);
+        // One that fails twice is taken for lost, which only a new sign-in mends.
+        const token = await keychain.get(TOKEN).catch(tokenIfReadable);
         if (!token || session.value !== calling) throw new SandiqError("unauthorized");
         return await call(token);
       } catch (error) {

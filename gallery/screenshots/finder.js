@@ -14,6 +14,7 @@ export default function createFinder({ services, store, library, presence }, led
   // What the load has read for these may already be out of date.
   const writtenMeanwhile = new Set();
   let loading;
+  let isClosed = false;
 
   function saveForm(draft, id, text) {
     const form = text ? searchForm(text) : null;
@@ -36,6 +37,7 @@ export default function createFinder({ services, store, library, presence }, led
   async function load() {
     await store.loadAll();
     for (const ids of chunks(ledger.states.ids(), FORMS_PER_READ)) {
+      if (isClosed) return;
       const outdated = [];
       for (const [at, stored] of (await forms.read(ids)).entries()) {
         const id = ids[at];
@@ -49,7 +51,7 @@ export default function createFinder({ services, store, library, presence }, led
     writtenMeanwhile.clear();
     isLoaded.value = true;
     // Search is right from here on. This only makes it faster.
-    for (const steps = index.prepare(); !steps.next().done;) await presence.giveWay();
+    for (const steps = index.prepare(); !isClosed && !steps.next().done;) await presence.giveWay();
   }
 
   return {
@@ -60,6 +62,8 @@ export default function createFinder({ services, store, library, presence }, led
       });
       return loading;
     },
+
+    close: () => void (isClosed = true),
 
     /** Tracked. Visible matches, best first, also by category. Null for a blank query. */
     find(query) {

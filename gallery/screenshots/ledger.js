@@ -53,6 +53,10 @@ export default function createLedger({ store, library }) {
 
   const byCategory = group((state, chosen) => chosen ?? state?.category ?? PENDING);
   const byPass = group((state) => (state?.pass === "thorough" ? null : (state?.pass ?? "unread")));
+  const awaitsText = ({ category, pass } = {}) => !category && pass !== "unreadable";
+  const bySort = group(
+    (state, chosen) => !chosen && (state?.sort ?? (awaitsText(state) && "unread"))
+  );
 
   return {
     states,
@@ -60,10 +64,7 @@ export default function createLedger({ store, library }) {
     revisionOf,
     byCategory,
     byPass,
-    bySort: group((state, chosen) => !chosen && state?.sort),
-
-    countAwaitingCategory: () =>
-      byCategory.timeline(PENDING).length - byPass.timeline("unreadable").length,
+    bySort,
 
     /** `listener(draft, id, text)` joins the change that writes or erases a text. */
     onText: (listener) => void textListeners.push(listener),

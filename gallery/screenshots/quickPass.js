@@ -12,7 +12,7 @@ export default function createQuickPass(context, ledger) {
   let failuresInARow = 0;
 
   const loop = createReadingLoop(context, {
-    pick: (isSkipped) => ledger.byPass.timeline("unread").find((id) => !isSkipped(id)),
+    pick: (skipped) => skipped.firstOthers(ledger.byPass.timeline("unread"), 1)[0],
 
     async read(photo) {
       let reading;

@@ -31,7 +31,6 @@ export default function createReading(context, ledger) {
   ];
 
   function resume() {
-    thorough.renewAllowance();
     startPasses();
     hasBegun.value = true;
   }

@@ -7,11 +7,12 @@ export default function createScreenshots(context) {
   const ledger = createLedger(context);
   const reading = createReading(context, ledger);
   const sorting = createSorting(context, ledger, reading);
+  const search = createFinder(context, ledger);
 
   return {
     reading,
     sorting,
-    search: createFinder(context, ledger),
+    search,
 
     /** The timeline of a category, or of `PENDING`. */
     inCategory: ledger.byCategory.timeline,
@@ -30,6 +31,7 @@ export default function createScreenshots(context) {
     close() {
       reading.close();
       sorting.close();
+      search.close();
     }
   };
 }

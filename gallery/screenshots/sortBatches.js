@@ -42,6 +42,9 @@ export default function createSortBatches(context, ledger, canSend) {
     if (backoff.value.wait) backoff.patch(draft, NO_BACKOFF);
   }
 
+  const markFailed = (draft, ids) =>
+    ids.filter(isQueued).forEach((id) => ledger.patch(draft, id, { sort: "failed" }));
+
   function saveFailure(draft, { ids, failures }, error) {
     const waitFor = (fields) =>
       backoff.patch(draft, { ...NO_BACKOFF, ids, since: clock.now(), ...fields });
@@ -50,9 +53,22 @@ export default function createSortBatches(context, ledger, canSend) {
     } else if (failures < SORT_RETRY_MINUTES.length) {
       waitFor({ failures: failures + 1, wait: SORT_RETRY_MINUTES[failures] * MINUTE });
     } else {
-      ids.filter(isQueued).forEach((id) => ledger.patch(draft, id, { sort: "failed" }));
+      markFailed(draft, ids);
       backoff.patch(draft, NO_BACKOFF);
     }
+  }
+
+  async function vanishedAmong(ids) {
+    const photos = ids.filter(isQueued).map(library.photo);
+    const { absent = [], changed = [] } = await library.lookFor(photos).catch(() => ({}));
+    return [...absent, ...changed].map(({ id }) => id);
+  }
+
+  /** A scan takes them off the queue. Any that it does not explain must not hold up the rest. */
+  async function dropVanished(ids) {
+    await library.refresh();
+    const unexplained = await vanishedAmong(ids);
+    await store.change((draft) => markFailed(draft, unexplained));
   }
 
   async function maskedEntries(ids) {
@@ -70,14 +86,16 @@ export default function createSortBatches(context, ledger, canSend) {
   return {
     lastRequest,
 
-    /** Bounded, so that a clock set back cannot stall the queue. */
+    /** None once the clock is set back, which would otherwise stall the queue. */
     waitLeft() {
       const { since, wait } = backoff.value;
-      return Math.min(wait, since + wait - clock.now());
+      return clock.now() < since ? 0 : since + wait - clock.now();
     },
 
     async send() {
       const batch = nextBatch();
+      // In the background no scan has told of photos that were deleted or withheld.
+      if ((await vanishedAmong(batch.ids)).length) return dropVanished(batch.ids);
       const entries = await maskedEntries(batch.ids);
       let categories;
       try {

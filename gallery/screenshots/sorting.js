@@ -6,10 +6,11 @@ import sortQueueMachine from "./sortQueueMachine.js";
 
 /** The sort queue: whether text may be sent, and when. */
 export default function createSorting(context, ledger, reading) {
-  const { services, store, library, account, network, ownerKey, report } = context;
+  const { services, store, library, account, presence, network, ownerKey, report } = context;
   // `isEnabled` is null until the owner has answered the question.
   const prefs = store.record("sortingPrefs", { isEnabled: null, wifiOnly: false });
-  const queuedCount = computed(() => ledger.bySort.timeline("queued").length);
+  const countAt = (step) => ledger.bySort.timeline(step).length;
+  const queuedCount = computed(() => countAt("queued"));
   const isBackingOff = signal(false);
 
   const pausedBy = computed(() => {
@@ -24,7 +25,7 @@ export default function createSorting(context, ledger, reading) {
     () => !pausedBy.value && queuedCount.value > 0 && library.hasAccess.value
   );
   const batchIsComplete = computed(
-    () => queuedCount.value >= SORT_BATCH_SIZE || !reading.isBusy.value
+    () => queuedCount.value >= SORT_BATCH_SIZE || !reading.isBusy.value || !presence.isActive.value
   );
 
   const batches = createSortBatches(context, ledger, canSend);
@@ -60,8 +61,8 @@ export default function createSorting(context, ledger, reading) {
       pausedBy: pausedBy.value,
       isBackingOff: isBackingOff.value,
       queuedCount: queuedCount.value,
-      waitingCount: Math.max(queuedCount.value, ledger.countAwaitingCategory()),
-      failedCount: ledger.bySort.timeline("failed").length
+      waitingCount: countAt("unread") + countAt("queued") + countAt("failed"),
+      failedCount: countAt("failed")
     })),
 
     async retryAll() {

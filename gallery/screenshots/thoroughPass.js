@@ -15,28 +15,27 @@ export default function createThoroughPass(context, ledger, quickPass) {
   const isReadingAll = signal(false);
   const pace = signal(FIRST_GUESS_AT_PACE);
   const askedFor = signal([]);
-  let opens = 0;
+  let starts = 0;
 
-  const isWaiting = (id) => ["unread", "quick"].includes(ledger.byPass.keyOf(id));
   const doubtOf = (id) => ledger.states.peek(id)?.doubt ?? 1;
 
-  function missedByQuickPass(isSkipped) {
-    const id = ledger.byPass.timeline("unread").find((unread) => !isSkipped(unread));
+  function missedByQuickPass(skipped) {
+    const [id] = skipped.firstOthers(ledger.byPass.timeline("unread"), 1);
     return quickPass.isResting.value || quickPass.isSkipped(id) ? id : undefined;
   }
 
-  function worstOfTheNewest(count, isSkipped) {
-    const newest = [];
-    ledger.byPass.timeline("quick").find((id) => !isSkipped(id) && newest.push(id) === count);
+  function worstOfTheNewest(count, skipped) {
+    const newest = skipped.firstOthers(ledger.byPass.timeline("quick"), count);
     const worse = (worst, id) => (doubtOf(id) > doubtOf(worst) ? id : worst);
     return newest.reduce(worse, newest[0]);
   }
 
-  function pick(isSkipped) {
+  function pick(skipped) {
     const count = isReadingAll.value ? THOROUGH_READS_PER_OPEN : allowance.value;
     if (count <= 0) return undefined;
-    const asked = askedFor.value.find((id) => isWaiting(id) && !isSkipped(id));
-    return asked ?? missedByQuickPass(isSkipped) ?? worstOfTheNewest(count, isSkipped);
+    const { unread = [], quick = [] } = ledger.byPass.split(askedFor.value).byGroup;
+    const asked = [...unread, ...quick].find((id) => !skipped.has(id));
+    return asked ?? missedByQuickPass(skipped) ?? worstOfTheNewest(count, skipped);
   }
 
   async function noteFailure(photo, error, isInCloud) {
@@ -47,17 +46,17 @@ export default function createThoroughPass(context, ledger, quickPass) {
   }
 
   async function read(photo, { isInCloud }) {
-    const began = { at: clock.uptime(), opens };
+    const began = { at: clock.uptime(), starts };
     let reading;
     try {
       reading = await thoroughReader.read(photo.assetId);
     } catch (error) {
       // The system freezes the reader with the app, which is no fault of the picture.
-      const stayedInFront = began.opens === opens && presence.isActive.value;
+      const stayedInFront = began.starts === starts && presence.isActive.value;
       if (stayedInFront) await noteFailure(photo, error, isInCloud);
       return;
     }
-    if (began.opens === opens) {
+    if (began.starts === starts) {
       pace.value += PACE_SMOOTHING * (clock.uptime() - began.at - pace.value);
     }
     const before = await ledger.readText(photo.id);
@@ -67,17 +66,32 @@ export default function createThoroughPass(context, ledger, quickPass) {
   }
 
   const loop = createReadingLoop(context, { pick, read });
+  const stopRenewing = presence.returns.subscribe(() => {
+    allowance.value = THOROUGH_READS_PER_OPEN;
+  });
 
   return {
     ...loop,
     allowance,
     isReadingAll,
     pace,
-    putFirst: (ids) => void (askedFor.value = ids),
 
-    renewAllowance() {
-      opens++;
-      allowance.value = THOROUGH_READS_PER_OPEN;
+    putFirst(ids) {
+      const asked = new Set(ids);
+      askedFor.value = ids;
+      // Viewing a cloud-only original may have downloaded it.
+      loop.release((reason, id) => asked.has(id));
+      allowance.value = Math.max(allowance.value, Math.min(ids.length, THOROUGH_READS_PER_OPEN));
+    },
+
+    start() {
+      starts++;
+      loop.start();
+    },
+
+    stop() {
+      stopRenewing();
+      loop.stop();
     }
   };
 }

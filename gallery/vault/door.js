@@ -7,16 +7,13 @@ const SAVE_WAIT_EVERY = 5 * SECOND;
 
 /** Runs the lock's machine. The key is in memory, and the screen guarded, only while it is open. */
 export default function createDoor({ services, presence, report }, { waitLeft, saveWait }) {
-  const { clock, screenGuard, phone } = services;
+  const { clock, screenGuard } = services;
+  const { promptHidesApp, departures } = presence;
   const phase = signal("checking");
   const isBarred = signal(false);
   const key = signal(null);
-  const returns = signal(0);
-  let departures = 0;
 
   const isAway = () => presence.state.peek() === "background";
-  // Under a prompt iOS is only inactive, so there the background always means that the owner left.
-  const promptHidesApp = () => phone.os === "android" && presence.isPrompting.peek();
 
   const actor = createActor(
     lockMachine.provide({
@@ -46,14 +43,9 @@ export default function createDoor({ services, presence, report }, { waitLeft, s
   );
   actor.start();
 
-  const watchers = [
-    presence.isPrompting.subscribe(() => send("MOVED")),
-    presence.state.subscribe((state) => {
-      send("MOVED");
-      if (isAway() && !promptHidesApp()) departures++;
-      if (state === "active") returns.value = departures;
-    })
-  ];
+  const watchers = [presence.isPrompting, presence.state].map((part) =>
+    part.subscribe(() => send("MOVED"))
+  );
 
   return {
     phase,
@@ -61,18 +53,15 @@ export default function createDoor({ services, presence, report }, { waitLeft, s
     key,
     send,
 
-    /** Grows each time the owner comes back to the app, but not from a prompt of its own. */
-    returns,
-
     /** Opens with the key that `earnKey` gives, unless the owner has left in the meantime. */
     async open(event, earnKey) {
-      const departuresBefore = departures;
+      const departuresBefore = departures();
       const earned = await earnKey();
       if (!earned) return;
       await screenGuard.protect().catch(report);
       batch(() => {
         key.value = earned;
-        if (departures === departuresBefore) send(event);
+        if (departures() === departuresBefore) send(event);
         else send("FOUND", { phase: "locked" });
         shutUnlessOpen();
       });

@@ -120,7 +120,7 @@ export default function createLock(context, { beforeOpening }) {
       isSet,
       isBarred: door.isBarred,
       waitLeft: tries.waitLeft,
-      returns: door.returns,
+      returns: context.presence.returns,
       biometrics: recognition.status,
       recoveryStatus: recovery.status,
 

@@ -69,6 +69,36 @@ test("F20: an unreadable picture holds up no other, and is tried again only by h
   assert.deepEqual([status().unreadableCount, screenshots.inCategory("recipes").length], [0, 11]);
 });
 
+for (const isReadingAll of [false, true]) {
+  test(`F20: a retry by hand reads each picture once${isReadingAll ? ", under Read all too" : ""}`, async () => {
+    const { phone, assetIds } = phoneWith([{ unreadable: true }, { unreadable: true }]);
+    const { screenshots, status } = await launchSorting(phone);
+    phone.photos.edit(assetIds[0], { unreadable: false });
+    phone.calls.reset();
+    // Ends a loop that would never end.
+    phone.faults.failNext("thoroughReader.read", { after: 10 });
+    await screenshots.reading.retryUnreadable();
+    if (isReadingAll) screenshots.reading.readAll();
+    await phone.settle();
+    assert.deepEqual([phone.calls["thoroughReader.read"], status().unreadableCount], [2, 1]);
+  });
+}
+
+test("a screenshot is never given the text of another that took its asset id", async () => {
+  const { phone } = phoneWith([{ text: "quince" }, { text: "fig" }], { profile: "android" });
+  phone.faults.hold("quickReader.read");
+  await launchGallery(phone);
+  phone.kill();
+  phone.faults.clear();
+  phone.photos.rotateIds();
+
+  const finishScan = phone.faults.hold("photos.list");
+  const { find } = await launchSorting(phone);
+  finishScan();
+  await phone.settle();
+  assert.deepEqual([find("quince"), find("fig")], [["screenshot-0"], ["screenshot-1"]]);
+});
+
 test("F20: a system reader that hangs is given up on, and Tesseract reads instead", async () => {
   const { phone } = phoneWith([{}, {}]);
   phone.faults.hold("quickReader.read");
@@ -99,6 +129,20 @@ test("Tesseract takes a few hundred at each open, and all when asked, with the s
   assert.deepEqual([status().unreadCount, status().isReadingAll], [0, false]);
   assert.equal([...phone.keepAwake.tags].length, 0);
 });
+
+for (const profile of ["ios", "android"]) {
+  test(`a prompt, a glance away or a retry is no new open for Tesseract, on ${profile}`, async () => {
+    const { phone } = phoneWith(Array(THOROUGH_READS_PER_OPEN + 5).fill({}), { profile });
+    const { library, capsules, screenshots, status } = await launchSorting(phone);
+    await capsules.seal({ photoIds: [library.photos().at(0)], delay: "week" });
+    await phone.settle();
+    phone.setAppState("inactive");
+    phone.setAppState("active");
+    await screenshots.reading.retryUnreadable();
+    await phone.settle();
+    assert.deepEqual([phone.prompts.shown.length, status().unreadCount], [1, 5]);
+  });
+}
 
 test("Tesseract begins with what the quick pass read worst", async () => {
   const russian = { text: "Плов с говядиной и морковью" };
@@ -136,6 +180,20 @@ test("a cloud-only original is not downloaded over mobile data", async () => {
   phone.setNetwork({ online: true, wifi: true });
   await phone.settle();
   assert.deepEqual(find("honey"), ["screenshot-0"]);
+});
+
+test("cloud-only originals are asked about again by Read now, and not at each return", async () => {
+  const { phone, assetIds } = phoneWith([...Array(50).fill({ inCloud: true }), {}]);
+  phone.setNetwork({ wifi: false });
+  const { library, screenshots, find } = await launchSorting(phone);
+  phone.calls.reset();
+  await leaveAndReturn(phone);
+  assert.deepEqual([find("honey"), phone.calls["photos.isInCloud"]], [["screenshot-50"], 0]);
+
+  phone.photos.edit(assetIds[7], { inCloud: false });
+  screenshots.reading.readFirst([idOf(library, "screenshot-7")]);
+  await phone.settle();
+  assert.equal(find("honey").length, 2);
 });
 
 test("a full disk is reported, and reading goes on when there is room", async () => {
