@@ -23,20 +23,34 @@ const FEATURES = {
 const RESCUED_FEATURES = { library: createLibrary, vault: createVault };
 const NO_DATABASE = { getMany: async () => ({}), setMany: async () => {} };
 
+const SCANNED_FEATURES = { library: createLibrary, screenshots: createScreenshots };
+
 const databaseOf = (services, ownerKey) => services.storage.open(`sandiq-${ownerKey}`);
 
+/** Every owner on this phone has records of the same photos, and the text read from them. */
+async function inLibrariesBesides(ownerKey, shared, work) {
+  for (const otherKey of shared.account.ownerKeys.value.filter((key) => key !== ownerKey)) {
+    const other = createCollection(shared, otherKey, { makers: SCANNED_FEATURES });
+    const loaded = other.loadFirstScreen().then(other.loadTheRest);
+    await loaded.then(() => work(other.library)).catch(shared.report);
+    await other.close();
+  }
+}
+
 /** Everything that one owner keeps on this phone, or with `isRescue` only their vault. */
-export function createCollection(shared, ownerKey, { isRescue }) {
+export function createCollection(shared, ownerKey, { isRescue, makers = FEATURES }) {
   const { services, report } = shared;
   const database = isRescue ? NO_DATABASE : databaseOf(services, ownerKey);
   const store = createStore(database, services.clock);
   const features = {};
   let markRecovered;
   const recovered = new Promise((resolve) => (markRecovered = resolve));
+  const inOtherLibraries = (work) => inLibrariesBesides(ownerKey, shared, work);
+  const own = { store, ownerKey, recovered, inOtherLibraries };
   let isClosed = false;
 
-  for (const [name, createFeature] of Object.entries(isRescue ? RESCUED_FEATURES : FEATURES)) {
-    features[name] = createFeature({ ...shared, ...features, store, ownerKey, recovered });
+  for (const [name, createFeature] of Object.entries(isRescue ? RESCUED_FEATURES : makers)) {
+    features[name] = createFeature({ ...shared, ...features, ...own });
   }
 
   // One feature's failure never stops another's step.
@@ -62,7 +76,7 @@ export function createCollection(shared, ownerKey, { isRescue }) {
 
     async loadTheRest() {
       await features.library.loadTheRest();
-      await everyFeature("recover");
+      if (!isClosed) await everyFeature("recover");
       markRecovered();
     },
 
@@ -71,6 +85,8 @@ export function createCollection(shared, ownerKey, { isRescue }) {
 
     async close() {
       isClosed = true;
+      // After a failed load, work that waits for it would keep its feature from closing.
+      markRecovered();
       await everyFeature("close");
       await store.close();
     }

@@ -7,7 +7,7 @@ import createCopying from "./copying.js";
  * after a kill too, `settle` decides each photo by what it sees on the phone.
  */
 export default function createMoving(context, parts) {
-  const { services, store, library, presence, report } = context;
+  const { services, store, library, presence, inOtherLibraries, report } = context;
   const { shelf, records, jobs, lock } = parts;
   const { photos: phone } = services;
   const copying = createCopying(context, parts);
@@ -28,6 +28,10 @@ export default function createMoving(context, parts) {
     if (!moves.length) return;
     // Shown even if the change below cannot be saved: the original may be gone.
     shelf.show(moves.map(({ item }) => item));
+    // First, because the change below drops the only note of what to look for.
+    const ownIds = moves.map(({ photoId }) => photoId);
+    await library.eraseTraces(originalsOf(moves), ownIds).catch(report);
+    await inOtherLibraries((other) => other.eraseTraces(originalsOf(moves)));
     await store.change((draft) => {
       for (const move of moves) {
         library.conceal(draft, move.photoId);

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { PENDING } from "../../../constants/categories.js";
 import { MINUTE } from "../../../constants/time.js";
-import launchGallery from "../../support/launchGallery.js";
+import launchGallery, { leaveAndReturn } from "../../support/launchGallery.js";
 import withVault, { look, PIN, PROFILES } from "./withVault.js";
 
 const SECRET = {
@@ -43,6 +43,39 @@ for (const profile of PROFILES) {
     assert.deepEqual(tracesOn(phone, [bytes, Buffer.from(uri.split(",")[1], "base64")]), []);
   });
 }
+
+test("a move also erases what was read from a duplicate that has since been deleted", async () => {
+  const { phone, vault, library, assetIds } = await withVault({ photos: [SECRET, SECRET] });
+  await leaveAndReturn(phone, () => phone.photos.remove(assetIds[0]));
+  await vault.moveIn(library.photos().slice());
+  assert.deepEqual(tracesOn(phone, []), []);
+});
+
+test("a move leaves a duplicate that is still on the phone as it was", async () => {
+  const { phone, vault, screenshots, ids } = await withVault({ photos: [SECRET, SECRET] });
+  await screenshots.chooseCategory(ids, "quotes");
+  await vault.moveIn([ids[0]]);
+  await phone.settle();
+  assert.deepEqual(screenshots.inCategory("quotes").slice(), [ids[1]]);
+});
+
+test("a move erases the photo from every account on the phone, and nothing else of theirs", async () => {
+  const { phone, gallery, server, account, ids } = await withVault({ photos: [SECRET, {}] });
+  async function signInAs(contact) {
+    await account.signOut();
+    server.contact = contact;
+    await account.signIn.start();
+    await phone.settle();
+    return gallery.collection.value;
+  }
+  const [first, second] = [server.contact, "+998901234567"];
+  const other = await signInAs(second);
+  const albumId = await other.albums.create("Spring", other.library.photos().slice());
+
+  await (await signInAs(first)).vault.moveIn([ids[1]]);
+  assert.deepEqual(tracesOn(phone, []), []);
+  assert.equal((await signInAs(second)).albums.photos(albumId).length, 1);
+});
 
 test("F16: a queued screenshot in the vault is not found, counted or sent, locked or not", async () => {
   const { phone, server, vault, lock, screenshots, ids } = await withVault({ photos: [SECRET] });
