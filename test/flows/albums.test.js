@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import sharp from "sharp";
-import { becomes } from "./support/grid.js";
+import becomes from "./support/becomes.js";
 import openApp from "./support/openApp.js";
 
 const onDay = (day, photo) => ({
@@ -12,22 +12,17 @@ const onDay = (day, photo) => ({
 const days = (count) => Array.from({ length: count }, (_, index) => index + 1);
 const photoOf = (day) => `Photo, ${day} May 2026, 12:00`;
 
-function handsOn({ page }) {
-  const find = (role, name) => page.getByRole(role, { name, exact: true });
-  const sees = (text) => page.getByText(text).filter({ visible: true }).first().waitFor();
+function partsOf({ page, find }) {
   const daysIn = (testId) => () =>
     page
       .getByTestId(testId)
       .getByRole("button", { name: /^(?!Move).*12:00$/ })
       .evaluateAll((all) => all.map(({ ariaLabel }) => Number(ariaLabel.match(/\d+/))));
 
-  async function press(...names) {
-    for (const name of names) await find("button", name).click();
-  }
   async function tick(...chosen) {
     for (const day of chosen) await find("checkbox", photoOf(day)).click();
   }
-  return { find, sees, press, tick, onPage: daysIn("page"), inRows: daysIn("arranged") };
+  return { tick, onPage: daysIn("page"), inRows: daysIn("arranged") };
 }
 
 test("an album, from its making to its deletion", async (t) => {
@@ -36,115 +31,115 @@ test("an album, from its making to its deletion", async (t) => {
     online: false,
     prepare: ({ vault }) => vault.lock.setPin("2580")
   });
-  const { page } = app;
-  const { find, sees, press, tick, onPage, inRows } = handsOn(app);
+  const { page, find, button, tap, sees } = app;
+  const { tick, onPage, inRows } = partsOf(app);
   const field = page.getByRole("textbox");
   const sharedDays = () =>
     app.phone(({ share }) => share.sheets.map((items) => items.map(({ name }) => parseInt(name))));
 
   await t.test("a bad name or a failed save is refused in place, and nothing is lost", async () => {
-    await press("Select");
+    await tap("Select");
     await tick(2, 1);
-    await press("Add to album", "Create");
+    await tap("Add to album", "Create");
     await sees("Give the album a name.");
     await field.fill("oʻ".repeat(61));
-    await press("Create");
+    await tap("Create");
     await sees("A name can have up to 60 characters.");
     await page.getByRole("dialog").getByText("Cancel").click();
-    await press("Keep writing");
+    await tap("Keep writing");
     await sees("61/60");
 
     await field.fill(" Xiva ");
     await app.phone(({ faults }) => faults.failNext("storage.setMany"));
     await field.press("Enter");
     await sees("The change could not be saved.");
-    await press("Create");
+    await tap("Create");
     await sees("2 photos added to “Xiva”");
   });
 
   await t.test("photos added twice are kept once, and the book turns to the new ones", async () => {
-    await press("Albums", "Xiva 2 photos", "Add photos");
+    await tap("Albums", "Xiva 2 photos", "Add photos");
     await find("checkbox", "All of May 2026, 12 photos").click();
-    await press("Add");
+    await tap("Add");
     await sees("10 photos added to “Xiva”");
     await becomes(onPage, [2, 3]);
   });
 
   await t.test("F23: one tap on Share opens one sheet with all 12 photos", async () => {
-    await press("Share");
+    await tap("Share");
     await becomes(sharedDays, [days(12)]);
-    await becomes(() => find("button", "Share").isEnabled(), true);
+    await becomes(() => button("Share").isEnabled(), true);
     assert.equal(await page.getByRole("status").filter({ hasNotText: "Preparing" }).count(), 0);
   });
 
   await t.test("pages turn by button and by drag, and a note takes a caption", async () => {
-    await press("Next page");
+    await tap("Next page");
     await becomes(onPage, [4, 5, 6]);
-    await app.drag(find("button", photoOf(5)), { x: 130 });
+    await app.drag(button(photoOf(5)), { x: 130 });
     await becomes(onPage, [2, 3]);
-    await press("2 May 2026. Write a caption");
+    await tap("2 May 2026. Write a caption");
     await field.fill("Kalta minor");
-    await press("Save", "3 May 2026. Write a caption");
+    await tap("Save", "3 May 2026. Write a caption");
     await find("dialog", "3 May 2026").waitFor();
     assert.equal(await field.inputValue(), "");
-    await press("Cancel");
+    await tap("Cancel");
     await field.waitFor({ state: "detached" });
-    await find("button", "Kalta minor 2 May 2026").waitFor();
-    assert.deepEqual(await app.accessibilityFaults(), []);
+    await button("Kalta minor 2 May 2026").waitFor();
+    await app.assertAccessible();
   });
 
   await t.test("photos are reordered by drag, by arrow and by menu", async () => {
     const firstRows = async () => (await inRows()).slice(0, 4);
-    await press("Arrange");
-    await app.longPress(find("button", photoOf(1)), {
+    await tap("Arrange");
+    await app.longPress(button(photoOf(1)), {
       until: page.getByTestId("lifted"),
-      dragTo: find("button", photoOf(3))
+      dragTo: button(photoOf(3))
     });
     await becomes(firstRows, [2, 3, 1, 4]);
-    await press(`Move up: ${photoOf(4)}`, photoOf(5), "Move to the start");
+    await tap(`Move up: ${photoOf(4)}`, photoOf(5), "Move to the start");
     await becomes(firstRows, [5, 2, 3, 4]);
     await page.getByText("Move to the end").waitFor({ state: "detached" });
-    assert.deepEqual(await app.accessibilityFaults(), []);
-    await press("Back");
+    await app.assertAccessible();
+    await tap("Back");
   });
 
   await t.test("its name, cloth, cover and order outlast a restart", async () => {
-    await press("Album options", "Rename");
+    await tap("Album options", "Rename");
     await field.fill("Xorazm");
-    await press("Save", "Album options", "Change cover");
+    await tap("Save", "Album options", "Change cover");
     await find("radio", "Indigo").click();
-    await press(photoOf(2));
-    await find("button", `${photoOf(2)}. On the cover`).waitFor();
+    await tap(photoOf(2));
+    await button(`${photoOf(2)}. On the cover`).waitFor();
 
     await app.restart({ path: "/albums" });
-    await find("button", "Xorazm 12 photos").getByLabel(photoOf(2)).waitFor();
-    await press("Xorazm 12 photos", "Album options", "Change cover");
+    await button("Xorazm 12 photos").getByLabel(photoOf(2)).waitFor();
+    await tap("Xorazm 12 photos", "Album options", "Change cover");
     assert.ok(await find("radio", "Indigo").isChecked());
-    await press("Done");
+    await tap("Done");
     await becomes(onPage, [5]);
   });
 
   await t.test("acceptance check 9: a photo moved to the vault leaves its album", async () => {
-    await press("Next page", photoOf(2), "Move to vault", "Move", "OK", "Back");
+    await tap("Next page", photoOf(2), "Move to vault", "Move", "OK", "Back");
     await becomes(onPage, [3, 4]);
     assert.equal(await page.getByLabel(photoOf(2)).count(), 0);
     assert.equal(await page.getByText("Kalta minor").count(), 0);
-    await press("Share");
+    await tap("Share");
     await becomes(async () => (await sharedDays()).at(-1), [5, 3, 4, 1, ...days(12).slice(5)]);
   });
 
   await t.test("removing a photo can be undone, and deleting the album deletes none", async () => {
-    await press("Grid", "Select");
+    await tap("Grid", "Select");
     await tick(3);
-    await press("Remove from album");
-    await find("button", "Book").waitFor();
-    assert.equal(await find("button", photoOf(3)).count(), 0);
-    await press("Undo", "Book");
+    await tap("Remove from album");
+    await button("Book").waitFor();
+    assert.equal(await button(photoOf(3)).count(), 0);
+    await tap("Undo", "Book");
     await becomes(onPage, [3, 4]);
 
-    await press("Album options", "Delete album", "Delete");
+    await tap("Album options", "Delete album", "Delete");
     await sees("No albums yet");
-    await press("Back", "Select");
+    await tap("Back", "Select");
     await find("checkbox", "All of May 2026, 11 photos").waitFor();
   });
 });
@@ -168,10 +163,10 @@ test("a new album on a small phone, with reduced motion", async (t) => {
     touch: true,
     allowProblems: [/Reduced motion setting is enabled/]
   });
-  const { page } = app;
+  const { page, tap, sees } = app;
   await page.emulateMedia({ reducedMotion: "reduce" });
   await app.restart({ path: "/albums/7" });
-  const { sees, press, tick, onPage } = handsOn(app);
+  const { tick, onPage } = partsOf(app);
   const shapes = () =>
     page
       .getByTestId("page")
@@ -180,17 +175,17 @@ test("a new album on a small phone, with reduced motion", async (t) => {
 
   await t.test("a link to no album leads to the shelf, where one is made", async () => {
     await sees("There is no such album");
-    await press("See all albums", "New album");
+    await tap("See all albums", "New album");
     await page.getByRole("textbox").fill("Shakllar");
-    await press("Create");
+    await tap("Create");
     await tick(1, 2, 3);
-    await press("Add");
+    await tap("Add");
     await becomes(onPage, [1]);
   });
 
   await t.test("prints have their true shapes, whatever the phone lists", async () => {
     await becomes(shapes, [0.75]);
-    await press("Next page");
+    await tap("Next page");
     await becomes(shapes, [4, 0.375]);
   });
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY } from "../../constants/time.js";
-import { becomes } from "./support/grid.js";
+import becomes from "./support/becomes.js";
 import openApp from "./support/openApp.js";
 
 const NOTE = "Remember the apricots 🍑";
@@ -16,14 +16,8 @@ async function openCapsules(t, options) {
   const app = await openApp(t, { photos: photosOf(3), ...options });
   const { page } = app;
   const shown = (locator) => locator.filter({ visible: true });
-  const role = (kind) => (name) => shown(page.getByRole(kind, { name, exact: true }));
   return {
     ...app,
-    button: role("button"),
-    heading: role("heading"),
-    radio: role("radio"),
-    tab: role("tab"),
-    text: (words) => shown(page.getByText(words)),
     cells: shown(page.getByTestId("photo")),
     prints: shown(page.getByTestId("print")),
     pending: () => app.phone((phone) => phone.notifications.pending()),
@@ -42,49 +36,48 @@ const isOpaque = (locator) =>
 
 test("acceptance check 8: a capsule sealed for a week opens with its photos and note in 7 days", async (t) => {
   const app = await openCapsules(t, { path: "/capsules" });
-  const { page, button, heading, radio, tab, text, cells, prints } = app;
-  const assertAccessible = async () => assert.deepEqual(await app.accessibilityFaults(), []);
+  const { page, cells, prints, find, heading, text, tap, sees } = app;
 
-  await button("New capsule").click();
+  await tap("New capsule");
   await cells.nth(0).click();
   await cells.nth(2).click();
-  await button("Next").click();
+  await tap("Next");
   await page.getByRole("textbox").fill(NOTE);
-  await text("23/500").waitFor();
-  await button("Next").click();
-  await radio("1 month 15 July 2026").waitFor();
-  await radio("1 year 15 June 2027").waitFor();
-  await radio("1 week 22 June 2026").click();
-  await assertAccessible();
+  await sees("23/500");
+  await tap("Next");
+  await find("radio", "1 month 15 July 2026").waitFor();
+  await find("radio", "1 year 15 June 2027").waitFor();
+  await find("radio", "1 week 22 June 2026").click();
+  await app.assertAccessible();
   assert.deepEqual(await app.phone((phone) => phone.prompts.shown), []);
-  await button("Seal the capsule").click();
-  await button("Done").click();
+  await tap("Seal the capsule");
+  await tap("Done");
 
   await heading("Sealed").waitFor();
   assert.equal((await app.pending()).length, 1);
-  await button("Opens on 22 June 2026").click();
+  await tap("Opens on 22 June 2026");
   await heading("Not yet. No peeking!").waitFor();
   assert.equal(await prints.or(text(NOTE)).count(), 0);
-  await button("Back").click();
+  await tap("Back");
 
   await app.moveDate(WEEK);
-  await tab("Capsules, 1 ready to open").waitFor();
-  await assertAccessible();
-  await button("Sealed on 15 June 2026 Open").click();
+  await find("tab", "Capsules, 1 ready to open").waitFor();
+  await app.assertAccessible();
+  await tap("Sealed on 15 June 2026 Open");
   await becomes(() => isOpaque(text(NOTE)), true);
   const pictures = prints.locator("img");
   const areDrawn = () => pictures.evaluateAll((all) => all.map((one) => one.naturalWidth > 0));
   await becomes(areDrawn, [true, true]);
-  await assertAccessible();
+  await app.assertAccessible();
 
-  await button("Back").click();
-  await tab("Capsules").waitFor();
+  await tap("Back");
+  await find("tab", "Capsules").waitFor();
   await heading("Opened").waitFor();
   await app.moveDate(-WEEK);
-  await button("Sealed on 15 June 2026, 2 photos").click();
-  await text(NOTE).waitFor();
+  await tap("Sealed on 15 June 2026, 2 photos");
+  await sees(NOTE);
   await prints.first().click();
-  await text("1 of 2").waitFor();
+  await sees("1 of 2");
 });
 
 test("from a selection: bad input and a failed save lose nothing, and Back asks first", async (t) => {
@@ -92,46 +85,46 @@ test("from a selection: bad input and a failed save lose nothing, and Back asks 
     photos: photosOf(51),
     beforeLaunch: (phone) => phone.prompts.answer("notifications", false)
   });
-  const { page, button, radio, tab, text, cells } = app;
+  const { page, cells, find, button, tap, sees, openTab } = app;
   const field = page.getByRole("textbox");
 
-  await button("Select").click();
-  await button("Select all").click();
-  await button("Make capsule").click();
-  await text("A capsule holds up to 50 photos.").waitFor();
+  await tap("Select");
+  await tap("Select all");
+  await tap("Make capsule");
+  await sees("A capsule holds up to 50 photos.");
   await cells.first().click();
-  await button("Make capsule").click();
+  await tap("Make capsule");
 
   const tooLong = "oʻ🌸".repeat(250) + "!";
   await field.fill(tooLong);
-  await text("501/500").waitFor();
-  await text("A note holds up to 500 characters.").waitFor();
+  await sees("501/500");
+  await sees("A note holds up to 500 characters.");
   assert.ok(await button("Next").isDisabled());
 
-  await button("Back").click();
+  await tap("Back");
   await cells.first().click();
-  await text("You can choose up to 50 photos.").waitFor();
-  await button("Back").click();
-  await button("Keep editing").click();
-  await button("Next").click();
+  await sees("You can choose up to 50 photos.");
+  await tap("Back");
+  await tap("Keep editing");
+  await tap("Next");
   assert.equal(await field.inputValue(), tooLong);
   await field.fill(tooLong.slice(0, -1));
-  await button("Next").click();
+  await tap("Next");
 
-  await radio("1 year 15 June 2027").click();
+  await find("radio", "1 year 15 June 2027").click();
   await app.phone((phone) => phone.faults.setFreeBytes(0));
-  await button("Seal the capsule").click();
-  await text("The phone is out of space.").waitFor();
+  await tap("Seal the capsule");
+  await sees("The phone is out of space.");
   await app.phone((phone) => phone.faults.clear());
-  await button("Seal the capsule").click();
-  await text("Notifications are off.").waitFor();
-  await button("Done").click();
+  await tap("Seal the capsule");
+  await sees("Notifications are off.");
+  await tap("Done");
 
-  await tab("Capsules").click();
-  await button("New capsule").click();
+  await openTab("Capsules");
+  await tap("New capsule");
   await cells.first().click();
-  await button("Back").click();
-  await button("Discard").click();
+  await tap("Back");
+  await tap("Discard");
   await button("Opens on 15 June 2027").waitFor();
 });
 
@@ -147,7 +140,7 @@ test("links and notifications open a capsule only when it is due", async (t) => 
       await vault.moveIn(photoIds.slice(0, 1));
     }
   });
-  const { page, button, heading, tab, text, prints } = app;
+  const { page, prints, find, heading, text, tap, sees, openTab } = app;
   const [first, second] = await app.pending();
 
   await t.test("a link opens nothing early, nor while the owner is away", async () => {
@@ -168,24 +161,24 @@ test("links and notifications open a capsule only when it is due", async (t) => 
   });
 
   await t.test("F16: a photo in the vault shows as a placeholder", async () => {
-    await text("Photo no longer available.").waitFor();
+    await sees("Photo no longer available.");
     await becomes(() => prints.locator("img").count(), 2);
   });
 
   await t.test("F21: the next launch is an ordinary one", async () => {
-    await button("Back").click();
-    await tab("Capsules").waitFor();
+    await tap("Back");
+    await find("tab", "Capsules").waitFor();
     await app.restart({ path: "/" });
-    await tab("Capsules").click();
+    await openTab("Capsules");
     await heading("Opened").waitFor();
   });
 
   await t.test("deleting asks first, and takes the notification with it", async () => {
-    await button("Opens on 15 July 2026").click();
-    await button("Delete the capsule").click();
+    await tap("Opens on 15 July 2026");
+    await tap("Delete the capsule");
     await heading("Delete this capsule?").waitFor();
     assert.deepEqual(await app.pending(), [second]);
-    await button("Delete").click();
+    await tap("Delete");
     await heading("Opened").waitFor();
     assert.equal(await heading("Sealed").count(), 0);
     assert.deepEqual(await app.pending(), []);

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { becomes, cellsInView } from "./support/grid.js";
+import becomes from "./support/becomes.js";
+import { cellsInView } from "./support/grid.js";
 import openApp from "./support/openApp.js";
 
 const [LEFT, RIGHT] = [{ x: -150 }, { x: 150 }];
@@ -18,8 +19,6 @@ function partsOf({ page, drag }) {
   return {
     topCard,
     cards,
-    press: (name) => page.getByRole("button", { name, exact: true }).click(),
-    see: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).waitFor(),
     onTop: (day) => topCard.getByLabel(`Photo, ${day} 2026, 12:00`).waitFor(),
     month: (name) => page.getByTestId("month").filter({ hasText: name }),
     cellNames: async () => (await cellsInView(page)).map((cell) => cell.name),
@@ -39,12 +38,12 @@ test("Cleanup, offline", async (t) => {
       await capsules.seal({ photoIds: newest, delay: "year" });
     }
   });
-  const { page } = app;
-  const { topCard, cards, press, see, onTop, month, cellNames, swipe } = partsOf(app);
+  const { page, tap, seesExactly, openTab } = app;
+  const { topCard, cards, onTop, month, cellNames, swipe } = partsOf(app);
   const figure = (name) => page.getByTestId(name).innerText();
 
   await t.test("F10: only a real sideways drag decides, and it shows its label first", async () => {
-    await see("10 photos · 10\u00A0MB");
+    await seesExactly("10 photos · 10\u00A0MB");
     await month("June 2026").click();
     await onTop("10 June");
     assert.match(await topCard.innerText(), /In an album[^]*In a sealed capsule/);
@@ -64,17 +63,17 @@ test("Cleanup, offline", async (t) => {
 
     await cards.tap();
     await page.getByTestId("pager").waitFor();
-    await press("Back");
-    await see("0 of 10");
+    await tap("Back");
+    await seesExactly("0 of 10");
     await onTop("10 June");
   });
 
   await t.test("on a full disk the card comes back with a message", async () => {
     await app.phone(({ faults }) => faults.setFreeBytes(0));
     await swipe(LEFT);
-    await see("The phone is out of space. Free some and try again.");
+    await seesExactly("The phone is out of space. Free some and try again.");
     await onTop("10 June");
-    await see("0 of 10");
+    await seesExactly("0 of 10");
     await app.phone(({ faults }) => faults.clear());
   });
 
@@ -82,29 +81,29 @@ test("Cleanup, offline", async (t) => {
     "acceptance check 5: four left, six right and an undo leave three trashed",
     async () => {
       for (const side of [LEFT, RIGHT, RIGHT, LEFT, RIGHT]) await swipe(side);
-      await see("5 of 10");
+      await seesExactly("5 of 10");
       await app.restart({ path: "/cleanup" });
       await month("5 to review").click();
       await onTop("5 June");
       for (const side of [RIGHT, LEFT, RIGHT, RIGHT, LEFT]) await swipe(side);
       assert.match(await figure("freed"), /\b4\sMB/);
 
-      await press("Undo");
+      await tap("Undo");
       await onTop("1 June");
-      await see("9 of 10");
-      await press("Back");
-      await see("Trash · 3 photos");
+      await seesExactly("9 of 10");
+      await tap("Back");
+      await seesExactly("Trash · 3 photos");
       assert.match(await month("June 2026").innerText(), /7 photos · 7\sMB\s+1 to review/);
     }
   );
 
   await t.test("the buttons do what swipes do, and the summary offers the next month", async () => {
     await month("June 2026").click();
-    await press("Keep");
-    await press("Undo");
+    await tap("Keep");
+    await tap("Undo");
     await onTop("1 June");
-    await press("Delete");
-    await press("Next: May 2026");
+    await tap("Delete");
+    await tap("Next: May 2026");
     await onTop("30 May");
   });
 
@@ -120,12 +119,12 @@ test("Cleanup, offline", async (t) => {
       await app.phone(({ faults }) => void faults.hold("storage.setMany"));
       if (done % 10) await inOneTurn(["Delete", "Keep", "Keep", "Keep", "Keep"]);
       else for (const side of [LEFT, RIGHT, RIGHT, RIGHT, RIGHT]) await flick(side);
-      await see(`${done} of 30`);
+      await seesExactly(`${done} of 30`);
       await app.phone(({ faults }) => faults.clear());
-      await see(`${done + 5} of 30`);
+      await seesExactly(`${done + 5} of 30`);
     }
     assert.match(await figure("deleted"), /^6\b/);
-    await press("Open the trash");
+    await tap("Open the trash");
     const days = [
       ...[5, 10, 15, 20, 25, 30].map((day) => `${day} May`),
       ...[1, 4, 7, 10].map((day) => `${day} June`)
@@ -134,21 +133,21 @@ test("Cleanup, offline", async (t) => {
       cellNames,
       days.map((day) => `Photo, ${day} 2026, 12:00, 30 days left`)
     );
-    assert.deepEqual(await app.accessibilityFaults(), []);
+    await app.assertAccessible();
   });
 
   await t.test(
     "acceptance check 7: a restored photo is back in the Library at its date",
     async () => {
-      await press("Photo, 7 June 2026, 12:00, 30 days left");
-      await press("Restore");
-      await see("1 photo is back in the Library");
-      await press("Back");
-      await press("Back");
-      await see("All reviewed!");
-      await press("Back");
+      await tap("Photo, 7 June 2026, 12:00, 30 days left");
+      await tap("Restore");
+      await seesExactly("1 photo is back in the Library");
+      await tap("Back");
+      await tap("Back");
+      await seesExactly("All reviewed!");
+      await tap("Back");
       assert.match(await month("May 2026").innerText(), /All reviewed/);
-      await page.getByRole("tab", { name: "Library" }).click();
+      await openTab("Library");
       const firstDays = async () =>
         (await cellNames()).slice(0, 4).map((name) => name.split(" ")[1]);
       await becomes(firstDays, ["9", "8", "7", "6"]);
@@ -158,37 +157,37 @@ test("Cleanup, offline", async (t) => {
 
 test("a quick win, the Delete action and the purge", async (t) => {
   const app = await openApp(t, { photos: [...daily(6, 2), ...daily(1, 1, 9e6)], online: false });
-  const { page } = app;
-  const { press, see, onTop, swipe, cellNames } = partsOf(app);
+  const { heading, tap, seesExactly, openTab } = app;
+  const { onTop, swipe, cellNames } = partsOf(app);
   const cellCount = async () => (await cellNames()).length;
   const promptsAndPhotos = () =>
     app.phone(({ prompts, photos }) => [prompts.shown.length, photos.all().length]);
 
   await t.test("the largest photos open the same deck, which a mouse can drag too", async () => {
-    await page.getByRole("tab", { name: "Cleanup" }).click();
-    await page.getByRole("button", { name: /^Largest photos 3 photos · 11\sMB$/ }).click();
+    await openTab("Cleanup");
+    await tap(/^Largest photos 3 photos · 11\sMB$/);
     await onTop("1 January");
     await swipe(RIGHT);
-    await see("1 of 3");
-    await press("Back");
-    await page.getByRole("tab", { name: "Library" }).click();
+    await seesExactly("1 of 3");
+    await tap("Back");
+    await openTab("Library");
   });
 
   await t.test("Delete moves a selection to the trash, and Undo brings it back", async () => {
-    await press("Select");
-    await press("Select all");
-    await press("Delete");
-    await see("3 photos moved to the trash");
-    await press("Undo");
+    await tap("Select");
+    await tap("Select all");
+    await tap("Delete");
+    await seesExactly("3 photos moved to the trash");
+    await tap("Undo");
     await becomes(cellCount, 3);
   });
 
   await t.test(
     "acceptance check 6: 31 days on the prompt shows, and confirming ends the entry",
     async () => {
-      await press("Photo, 2 June 2026, 12:00");
-      await press("Delete");
-      await see("1 photo moved to the trash");
+      await tap("Photo, 2 June 2026, 12:00");
+      await tap("Delete");
+      await seesExactly("1 photo moved to the trash");
       await app.restart({
         path: "/trash",
         beforeLaunch({ clock, prompts }) {
@@ -196,12 +195,12 @@ test("a quick win, the Delete action and the purge", async (t) => {
           prompts.answer("removal", false);
         }
       });
-      await see("1 photo was not deleted, and stays in the trash.");
-      await see("0 days left");
+      await seesExactly("1 photo was not deleted, and stays in the trash.");
+      await seesExactly("0 days left");
       assert.deepEqual(await promptsAndPhotos(), [1, 3]);
 
       await app.restart({ path: "/trash" });
-      await page.getByRole("heading", { name: "Trash is empty." }).waitFor();
+      await heading("Trash is empty.").waitFor();
       assert.deepEqual(await promptsAndPhotos(), [1, 2]);
     }
   );
@@ -215,20 +214,20 @@ test("acceptance check 6: where the system has no prompt, Sandiq asks", async (t
     prepare: ({ library, trash }) => trash.add(library.photos().slice()).then(() => {}),
     beforeLaunch: ({ clock }) => clock.set("2026-07-16T12:00:00Z")
   });
-  const { press, see } = partsOf(app);
+  const { tap, seesExactly } = app;
   const photoCount = () => app.phone(({ photos }) => photos.all().length);
 
-  await see("The 30 days in the trash are up. This cannot be undone.");
-  await press("Not now");
-  await press("Select");
+  await seesExactly("The 30 days in the trash are up. This cannot be undone.");
+  await tap("Not now");
+  await tap("Select");
   await app.page.getByRole("checkbox").first().click();
-  await press("Delete now");
-  await see("Delete 1 photo for good?");
+  await tap("Delete now");
+  await seesExactly("Delete 1 photo for good?");
   assert.equal(await photoCount(), 3);
-  await press("Delete");
-  await see("2 photos · 2\u00A0MB");
-  await press("Empty trash");
-  await press("Delete");
-  await see("Trash is empty.");
+  await tap("Delete");
+  await seesExactly("2 photos · 2\u00A0MB");
+  await tap("Empty trash");
+  await tap("Delete");
+  await seesExactly("Trash is empty.");
   assert.equal(await photoCount(), 0);
 });

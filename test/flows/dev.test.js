@@ -2,11 +2,10 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import sharp from "sharp";
 import largeLibrary from "../../dev/samples/largeLibrary.js";
+import handsOn from "./support/handsOn.js";
 import openApp from "./support/openApp.js";
 
 const WIDE = { width: 1280, height: 800 };
-
-const button = (scope, name) => scope.getByRole("button", { name, exact: true });
 
 function monthSizes(photos) {
   const sizes = new Map();
@@ -40,15 +39,15 @@ test("in a wide window the controls drive the phone, which outlasts a reload", a
   const screen = page.frameLocator("#phone iframe");
   const photo = (place) => screen.getByTestId("photo").nth(place);
 
-  await button(screen, "Skip").click();
+  await handsOn(screen).tap("Skip");
   await app.signIn();
   await page.getByText(app.server.inbox.messages[0].code).waitFor();
-  await button(screen, "Continue").click();
-  await button(screen.getByRole("alertdialog"), "Allow full access").click();
+  await handsOn(screen).tap("Continue");
+  await handsOn(screen.getByRole("alertdialog")).tap("Allow full access");
   await photo(1).waitFor();
   assert.equal(await photo(0).evaluate(() => window.innerWidth), 390);
 
-  await button(page, "Take a screenshot").click();
+  await app.tap("Take a screenshot");
   const buffer = await sharp({ create: { width: 90, height: 60, channels: 3, background: "teal" } })
     .png()
     .toBuffer();
@@ -56,14 +55,14 @@ test("in a wide window the controls drive the phone, which outlasts a reload", a
     .getByLabel("Add photos")
     .setInputFiles({ name: "teal.png", mimeType: "image/png", buffer });
   await photo(3).waitFor();
-  await button(page, "+1 year").click();
+  await app.tap("+1 year");
   await page.waitForFunction(() =>
     document.querySelector("input[name=date]").value.startsWith("2027")
   );
   await page.getByRole("radio", { name: "Offline" }).click();
-  await button(page, "Leave").click();
-  await button(screen.getByRole("dialog", { name: "Home screen" }), "Back to Sandiq").click();
-  assert.deepEqual(await app.accessibilityFaults(), []);
+  await app.tap("Leave");
+  await handsOn(screen.getByRole("dialog", { name: "Home screen" })).tap("Back to Sandiq");
+  await app.assertAccessible();
 
   await app.phone((phone) => phone.saved());
   await page.reload({ waitUntil: "commit" });
@@ -72,8 +71,8 @@ test("in a wide window the controls drive the phone, which outlasts a reload", a
   assert.equal(await app.phone((phone) => new Date(phone.clock.now()).getFullYear()), 2027);
 
   page.once("dialog", (question) => question.accept());
-  await button(page, "Reset the phone").click();
-  await button(screen, "Skip").waitFor();
+  await app.tap("Reset the phone");
+  await handsOn(screen).button("Skip").waitFor();
   assert.equal(await app.phone((phone) => phone.photos.all().length), 2);
 });
 
@@ -81,7 +80,7 @@ test("a phone-sized window is driven from another tab, and has real pictures", a
   const app = await openApp(t, { signedIn: false });
   const controls = await app.context.newPage();
   await controls.goto(`${app.url}/dev/controls`);
-  await button(controls, "Leave").click();
+  await handsOn(controls).tap("Leave");
   await app.page.getByRole("dialog", { name: "Home screen" }).waitFor();
 
   const { size, length, thumbnail } = await app.phone(async (phone) => {

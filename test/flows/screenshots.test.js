@@ -21,7 +21,6 @@ async function openScreenshots(t, options) {
   const { page } = app;
   return {
     ...app,
-    button: (name) => page.getByRole("button", { name, exact: true }),
     chip: (label, count) => page.getByRole("radio", { name: `${label} ${count}`, exact: true }),
     search: (query) => page.getByRole("searchbox").fill(query),
     resultWith: (match) => page.getByTestId("result").getByTestId("match").getByText(match),
@@ -30,7 +29,7 @@ async function openScreenshots(t, options) {
 }
 
 test("acceptance check 2: a recipe is read by Tesseract, sorted, and found by a word", async (t) => {
-  const { page, chip, search, resultWith, accessibilityFaults } = await openScreenshots(t, {
+  const { page, chip, search, resultWith, assertAccessible, sees } = await openScreenshots(t, {
     photos: screenshotsOf(RECIPE, FILM, "Плов с говядиной", "Қўй гўшти"),
     profile: "android",
     realReader: true,
@@ -38,13 +37,13 @@ test("acceptance check 2: a recipe is read by Tesseract, sorted, and found by a 
   });
   await chip("All", 4).waitFor();
   await chip("Pending", 0).waitFor();
-  assert.deepEqual(await accessibilityFaults(), []);
+  await assertAccessible();
 
   await search("  PUMPKIN ");
   await chip("Recipes", 1).click();
   await resultWith("Pumpkin").waitFor();
   assert.equal(await page.getByTestId("result").count(), 1);
-  assert.deepEqual(await accessibilityFaults(), []);
+  await assertAccessible();
 
   await t.test("F19: Cyrillic pictures are found in either script", async () => {
     await chip("All", 1).click();
@@ -54,7 +53,7 @@ test("acceptance check 2: a recipe is read by Tesseract, sorted, and found by a 
       await resultWith(match).waitFor();
     }
     await search("(.*😀".repeat(2000));
-    await page.getByText("Nothing found").waitFor();
+    await sees("Nothing found");
   });
 });
 
@@ -76,19 +75,19 @@ test("acceptance check 3: offline screenshots wait, and are sorted on reconnecti
 });
 
 test("acceptance check 4: only ids and masked text are sent, and only once agreed", async (t) => {
-  const { page, button, chip, requests, sortRequests } = await openScreenshots(t, {
+  const { page, chip, requests, sortRequests, tap, sees } = await openScreenshots(t, {
     photos: screenshotsOf(RECIPE, RECEIPT),
     sorting: null,
     prepare: () => {}
   });
   await chip("Pending", 2).waitFor();
-  await page.getByText("Sort screenshots by kind?").waitFor();
+  await sees("Sort screenshots by kind?");
   assert.deepEqual(
     requests.filter(({ toServer }) => toServer),
     []
   );
 
-  await button("Sort them").click();
+  await tap("Sort them");
   await chip("Pending", 0).waitFor();
   assert.deepEqual(
     requests.filter(({ body }) => body),
@@ -103,40 +102,40 @@ test("acceptance check 4: only ids and masked text are sent, and only once agree
 
 test("the Viewer copies a card, calls, opens a link and changes the category", async (t) => {
   const app = await openScreenshots(t, { photos: screenshotsOf(RECEIPT) });
-  const { page, phone, button, chip } = app;
+  const { page, phone, chip, tap, sees } = app;
   await chip("Documents", 1).waitFor();
   await page.getByTestId("photo").click();
-  await page.getByRole("button", { name: /text and category/i }).click();
+  await tap("Text and category");
 
-  await button("Copy 4111 1111 1111 1111").click();
-  await button("Call +998 90 123 45 67").click();
-  await button("Open https://example.com/receipt").click();
-  assert.deepEqual(await app.accessibilityFaults(), []);
+  await tap("Copy 4111 1111 1111 1111");
+  await tap("Call +998 90 123 45 67");
+  await tap("Open https://example.com/receipt");
+  await app.assertAccessible();
   assert.deepEqual(await phone(({ clipboard, links }) => [clipboard.text, ...links.opened]), [
     "4111111111111111",
     "tel:+998901234567",
     "https://example.com/receipt"
   ]);
 
-  await button("Change category").click();
+  await tap("Change category");
   await page.getByRole("dialog").getByText("Quotes").click();
-  await page.getByText("Moved to Quotes").waitFor();
+  await sees("Moved to Quotes");
   await app.restart({ path: "/screenshots" });
   await chip("Quotes", 1).waitFor();
 });
 
 test("when the server is down the screen says so, and Retry all sorts at once", async (t) => {
-  const { page, server, button, chip } = await openScreenshots(t, {
+  const { page, server, chip, tap } = await openScreenshots(t, {
     photos: screenshotsOf(RECIPE),
     sorting: null
   });
   await server.stop();
-  await button("Sort them").click();
+  await tap("Sort them");
   const notice = page.getByText("The server is not answering");
   await notice.waitFor();
 
   await server.start();
-  await button("Retry all").click();
+  await tap("Retry all");
   await chip("Recipes", 1).waitFor();
   assert.equal(await notice.count(), 0);
 });

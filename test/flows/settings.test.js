@@ -5,8 +5,6 @@ import openApp from "./support/openApp.js";
 
 const photos = [{}, { isScreenshot: true, text: "Transfer receipt for card 8600 1234 5678 9012" }];
 
-const press = (page, name) => page.getByRole("button", { name }).click();
-
 /** Returns a function that says whether the server still has the account. */
 async function watchAccount({ phone, server }) {
   const token = await phone(({ keychain }) => keychain.get("session"));
@@ -14,16 +12,16 @@ async function watchAccount({ phone, server }) {
   return async () => (await fetch(`${server.url}/account`, { headers })).ok;
 }
 
-async function confirmDeletion(page, word) {
-  await page.getByRole("textbox", { name: "Type DELETE to confirm" }).fill(word);
-  await press(page, "Delete my account");
+async function confirmDeletion({ find, tap }, word) {
+  await find("textbox", "Type DELETE to confirm").fill(word);
+  await tap("Delete my account");
 }
 
 test("the language changes at once, and is kept", async (t) => {
-  const { page, restart } = await openApp(t, { photos, language: "ru", path: "/settings" });
-  await press(page, "Язык");
+  const { page, restart, tap } = await openApp(t, { photos, language: "ru", path: "/settings" });
+  await tap(/^Язык/);
   await page.getByRole("radio", { name: "Oʻzbekcha" }).click();
-  await press(page, "Orqaga");
+  await tap("Orqaga");
   await page.getByRole("tab", { name: "Skrinshotlar" }).waitFor();
 
   await restart();
@@ -32,27 +30,27 @@ test("the language changes at once, and is kept", async (t) => {
 
 test("sorting asks first, Privacy shows what was sent, and signing out clears that", async (t) => {
   const app = await openApp(t, { photos, sorting: null, path: "/settings" });
-  const { page } = app;
+  const { page, tap, sees } = app;
   const sortRequests = () => app.requests.filter(({ path }) => path === "/sort");
   await page.getByRole("switch", { name: "Sort screenshots" }).click();
-  await page.getByText("Send text for sorting?").waitFor();
+  await sees("Send text for sorting?");
   assert.deepEqual(sortRequests(), []);
 
-  await press(page, "Turn on");
-  await press(page, "Privacy");
+  await tap("Turn on");
+  await tap("Privacy");
   const shown = await page.getByText("Transfer receipt").textContent();
   const [sent] = JSON.parse(sortRequests()[0].body);
   assert.equal(shown, `text: ${sent.text}`);
   assert.doesNotMatch(shown, /8600/);
 
-  await press(page, "Back");
-  await press(page, "Sign out");
+  await tap("Back");
+  await tap("Sign out");
   const isEnded = (reply) => reply.request().method() === "DELETE" && reply.ok();
-  await Promise.all([page.waitForResponse(isEnded), press(page.getByRole("dialog"), "Sign out")]);
+  await Promise.all([page.waitForResponse(isEnded), tap("Sign out")]);
   await app.signIn();
-  await press(page, "Settings");
-  await press(page, "Privacy");
-  await page.getByText("Nothing to show").waitFor();
+  await tap("Settings");
+  await tap("Privacy");
+  await sees("Nothing to show");
 });
 
 test("acceptance check 12: deleting the account returns to onboarding and spares the photos", async (t) => {
@@ -64,17 +62,17 @@ test("acceptance check 12: deleting the account returns to onboarding and spares
       await vault.moveIn(library.photos().slice(0, 1));
     }
   });
-  const { page } = app;
+  const { heading, tap, sees } = app;
   const accountExists = await watchAccount(app);
-  await press(page, "Delete account");
-  await page.getByText("1 photo in the vault will be lost").waitFor();
-  await confirmDeletion(page, "delet");
-  await page.getByText("Type the word DELETE").waitFor();
+  await tap("Delete account");
+  await sees("1 photo in the vault will be lost");
+  await confirmDeletion(app, "delet");
+  await sees("Type the word DELETE");
   assert.equal(await accountExists(), true);
 
-  await confirmDeletion(page, " Delete ");
-  await page.getByRole("heading", { name: "Find any screenshot" }).waitFor();
-  await page.getByText("Your account is deleted").waitFor();
+  await confirmDeletion(app, " Delete ");
+  await heading("Find any screenshot").waitFor();
+  await sees("Your account is deleted");
   assert.equal(await accountExists(), false);
   const left = await app.phone(async ({ settle, photos, files, keychain, storage }) => {
     await settle();
@@ -85,11 +83,11 @@ test("acceptance check 12: deleting the account returns to onboarding and spares
 
 test("acceptance check 12: with the server down, a restart, and the first reply lost", async (t) => {
   const app = await openApp(t, { photos, path: "/settings/delete-account" });
-  const { page, server } = app;
+  const { page, server, tap, sees } = app;
   const accountExists = await watchAccount(app);
   const pending = page.getByText("Account deletion is pending");
   await server.stop();
-  await confirmDeletion(page, "DELETE");
+  await confirmDeletion(app, "DELETE");
   await pending.waitFor();
   assert.deepEqual(await app.phone(({ storage }) => storage.names()), ["sandiq"]);
 
@@ -102,7 +100,7 @@ test("acceptance check 12: with the server down, a restart, and the first reply 
     await route.abort();
   });
   await server.start();
-  await press(page, "Try now");
+  await tap("Try now");
   await replyLost;
   assert.equal(await accountExists(), false);
   await page.getByRole("button", { name: "Try now" }).waitFor();
@@ -110,11 +108,11 @@ test("acceptance check 12: with the server down, a restart, and the first reply 
 
   await page.unrouteAll({ behavior: "wait" });
   await app.phone(({ clock }, wait) => clock.advance(wait), MINUTE);
-  await page.getByText("Your account is deleted").waitFor();
+  await sees("Your account is deleted");
 });
 
 test("a screen that breaks gives way to a friendly one, which leads home", async (t) => {
-  const { page } = await openApp(t, {
+  const { page, tap } = await openApp(t, {
     photos,
     path: "/settings",
     allowProblems: [/Invalid time value/],
@@ -124,8 +122,8 @@ test("a screen that breaks gives way to a friendly one, which leads home", async
       }
     }
   });
-  await press(page, "Back to my photos");
-  await press(page, "Settings");
-  await press(page, "Back to my photos");
+  await tap("Back to my photos");
+  await tap("Settings");
+  await tap("Back to my photos");
   await page.getByTestId("photo").nth(1).waitFor();
 });

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { becomes } from "./support/grid.js";
+import becomes from "./support/becomes.js";
 import openApp from "./support/openApp.js";
 
 const PIN = "2580";
@@ -34,19 +34,9 @@ async function openVault(t, { biometrics, ...options }) {
     ...options
   });
   const { page } = app;
-  const button = (name) => page.getByRole("button", { name, exact: true }).last();
-
-  async function tap(...names) {
-    for (const name of names) await button(name).click();
-  }
 
   return {
     ...app,
-    button,
-    tap,
-    enter: (pin) => tap(...pin, "Confirm the PIN"),
-    openTab: (name) => page.getByRole("tab", { name }).click(),
-    sees: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     hasCells: (count) =>
       becomes(() => page.getByRole("button", { name: /^(Photo|Screenshot),/ }).count(), count),
     decrypted: page.locator("img[src^='data:image']")
@@ -55,7 +45,7 @@ async function openVault(t, { biometrics, ...options }) {
 
 test("acceptance check 9: a photo moved to the vault shows only there, and only once it is opened", async (t) => {
   const app = await openVault(t, { online: false, path: "/", prepare: undefined });
-  const { page, phone, tap, enter, sees, openTab, hasCells, decrypted } = app;
+  const { page, phone, hasCells, decrypted, tap, sees, openTab, enterPin } = app;
   const letter = /^Screenshot, 21 March 2019/;
 
   await t.test(
@@ -64,12 +54,12 @@ test("acceptance check 9: a photo moved to the vault shows only there, and only 
       await tap("Select");
       await page.getByRole("checkbox", { name: letter }).click();
       await tap("Move to vault");
-      await enter(PIN);
-      await enter("2581");
+      await enterPin(PIN);
+      await enterPin("2581");
       await sees("The two did not match");
-      assert.deepEqual(await app.accessibilityFaults(), []);
-      await enter(PIN);
-      await enter(PIN);
+      await app.assertAccessible();
+      await enterPin(PIN);
+      await enterPin(PIN);
       await tap("Turn on");
       assert.match(await page.getByTestId("recovery-code").textContent(), /^(\d{4} ?){8}$/);
       await tap("I have written it down");
@@ -94,7 +84,7 @@ test("acceptance check 9: a photo moved to the vault shows only there, and only 
       await openTab("Vault");
       await tap(letter);
       await page.getByRole("img", { name: letter }).waitFor();
-      assert.deepEqual(await app.accessibilityFaults(), []);
+      await app.assertAccessible();
       assert.ok(await phone(({ screenGuard }) => screenGuard.isProtected));
       await phone(({ setAppState }) => setAppState("inactive"));
       await page.getByTestId("vault-cover").waitFor();
@@ -113,7 +103,7 @@ test("acceptance check 9: a photo moved to the vault shows only there, and only 
       await hasCells(1);
 
       await phone(({ clock }) => clock.advance(120_000));
-      await enter(PIN);
+      await enterPin(PIN);
     }
   );
 
@@ -134,13 +124,13 @@ test("acceptance check 10: five wrong PINs lock entry for 60 seconds", async (t)
     biometrics: true,
     beforeLaunch: (phone) => phone.biometrics.enrolAnother()
   });
-  const { page, phone, button, tap, enter, sees, hasCells } = app;
+  const { page, phone, hasCells, button, tap, sees, enterPin } = app;
 
   for (const left of ["4 tries", "3 tries", "2 tries", "1 try"]) {
-    await enter("0000");
+    await enterPin("0000");
     await sees(`Wrong PIN. ${left} left.`);
   }
-  await enter("0000");
+  await enterPin("0000");
   await sees(/Try again in (1:00|0:[45]\d)/);
   assert.ok(await button("1").isDisabled());
 
@@ -153,7 +143,7 @@ test("acceptance check 10: five wrong PINs lock entry for 60 seconds", async (t)
     "F18: the screen says why only the PIN works, and offers the finger again",
     async () => {
       await sees("fingerprints on this phone have changed");
-      await enter(PIN);
+      await enterPin(PIN);
       await tap("Turn on");
       await becomes(() => phone(({ dump }) => Object.keys(dump().biometrics).length), 1);
       await tap("Lock the vault", "Open with your fingerprint");
@@ -181,7 +171,7 @@ test("acceptance check 10: five wrong PINs lock entry for 60 seconds", async (t)
 
 test("a vault is opened signed out by its recovery code, and by its PIN", async (t) => {
   const app = await openVault(t, { path: "/settings" });
-  const { page, phone, tap, enter, sees, hasCells } = app;
+  const { page, phone, hasCells, tap, sees, enterPin } = app;
 
   await tap("Change PIN");
   for (const [title, pin] of [
@@ -190,13 +180,13 @@ test("a vault is opened signed out by its recovery code, and by its PIN", async 
     ["once more", NEW_PIN]
   ]) {
     await sees(title);
-    await enter(pin);
+    await enterPin(pin);
   }
   await sees("Your new PIN is set");
   await tap("Sign out");
   await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
   await tap("Open the vault");
-  await enter(NEW_PIN);
+  await enterPin(NEW_PIN);
   await hasCells(2);
 
   await t.test(
@@ -216,8 +206,8 @@ test("a vault is opened signed out by its recovery code, and by its PIN", async 
       await sees("You have entered 30.");
       await page.getByRole("textbox").fill(app.prepared);
       await tap("Continue");
-      await enter(PIN);
-      await enter(PIN);
+      await enterPin(PIN);
+      await enterPin(PIN);
       await hasCells(1);
     }
   );
@@ -237,12 +227,12 @@ test("a vault is opened signed out by its recovery code, and by its PIN", async 
 });
 
 test("deleting the account counts the vault's photos, and exports them first after the PIN", async (t) => {
-  const { page, phone, tap, enter, sees } = await openVault(t, {
+  const { page, phone, tap, sees, enterPin } = await openVault(t, {
     path: "/settings/delete-account"
   });
   await sees("2 photos in the vault will be lost for good.");
   await tap("Export first");
-  await enter(PIN);
+  await enterPin(PIN);
   await tap("Export everything");
   await sees("Delete my account");
   assert.equal(await page.getByText("will be lost").count(), 0);

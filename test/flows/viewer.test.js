@@ -2,11 +2,10 @@ import assert from "node:assert/strict";
 import { readdirSync } from "node:fs";
 import { test } from "node:test";
 import { needsSharedData, sharedData } from "../support/sharedData.js";
-import { becomes, cellsInView } from "./support/grid.js";
+import becomes from "./support/becomes.js";
+import { cellsInView } from "./support/grid.js";
 import openApp from "./support/openApp.js";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
-const titled = (page, name) => page.getByRole("heading", { name, exact: true }).waitFor();
 const pictureOf = (page) => page.getByTestId("pager").getByRole("img", { name: /^Photo/ });
 
 test("the Viewer", async (t) => {
@@ -16,7 +15,7 @@ test("the Viewer", async (t) => {
     createdAt: Date.UTC(2026, 2, day, 19, 30)
   }));
   const app = await openApp(t, { photos, touch: true });
-  const { page } = app;
+  const { page, button, heading, tap, sees } = app;
   const pager = page.getByTestId("pager");
   const box = async () => {
     const { x, width } = await pictureOf(page).locator("..").boundingBox();
@@ -33,19 +32,19 @@ test("the Viewer", async (t) => {
     "F4: 00:30 on 1 March in Tashkent is in March, here and in the Library",
     async () => {
       await page.getByRole("checkbox", { name: "All of March 2026, 5 photos" }).waitFor();
-      await button(page, "Photo, 1 March 2026, 00:30").tap();
-      await titled(page, "1 March 2026");
-      await page.getByText("00:30 · 2.4 MB").waitFor();
-      assert.deepEqual(await app.accessibilityFaults(), []);
+      await button("Photo, 1 March 2026, 00:30").tap();
+      await heading("1 March 2026").waitFor();
+      await sees("00:30 · 2.4 MB");
+      await app.assertAccessible();
     }
   );
 
   await t.test("swipes turn the pages as far as the end, with only neighbours loaded", async () => {
     for (let swipe = 0; swipe < 2; swipe++) await app.drag(pager, { x: -185 });
-    await titled(page, "28 February 2026");
+    await heading("28 February 2026").waitFor();
     await atRest();
     for (let swipe = 0; swipe < 3; swipe++) await app.drag(pager, { x: 185 });
-    await titled(page, "3 March 2026");
+    await heading("3 March 2026").waitFor();
     await atRest();
     assert.equal(await pager.locator("img").count(), 3);
   });
@@ -56,9 +55,9 @@ test("the Viewer", async (t) => {
     assert.ok(zoomed.width > 600);
     await app.drag(pager, { x: 80 });
     await becomes(async () => (await box()).x > zoomed.x + 30, true);
-    await button(page, "Zoom out").click();
+    await tap("Zoom out");
     await atRest();
-    await titled(page, "3 March 2026");
+    await heading("3 March 2026").waitFor();
   });
 
   await t.test("a double tap zooms in and out, and a single one hides the bars", async () => {
@@ -67,26 +66,26 @@ test("the Viewer", async (t) => {
     await pager.dblclick();
     await atRest();
     await pager.tap();
-    await button(page, "Back").waitFor({ state: "hidden" });
+    await button("Back").waitFor({ state: "hidden" });
     await pager.tap();
-    await button(page, "Back").waitFor();
+    await button("Back").waitFor();
   });
 
   await t.test("it survives a reload, and moves on when its photo goes", async () => {
     await app.phone(({ saved }) => saved());
     await page.reload();
-    await titled(page, "3 March 2026");
-    await button(page, "Details").tap();
-    await page.getByText("IMG_3.jpg").waitFor();
+    await heading("3 March 2026").waitFor();
+    await button("Details").tap();
+    await sees("IMG_3.jpg");
     await removeOutside("IMG_3.jpg");
-    await page.getByText("IMG_2.jpg").waitFor();
-    await button(page, "Hide details").tap();
+    await sees("IMG_2.jpg");
+    await button("Hide details").tap();
   });
 
   await t.test(
     "a swipe down closes it, and a link to a photo that is gone shows none",
     async () => {
-      await page.getByText("3 of 5").waitFor();
+      await sees("3 of 5");
       const link = page.url();
       await app.drag(pager, { y: 300 });
       await becomes(async () => (await cellsInView(page)).length, 5);
@@ -95,7 +94,7 @@ test("the Viewer", async (t) => {
 
       await app.phone(({ saved }) => saved());
       await page.goto(link);
-      await titled(page, "Photo no longer available.");
+      await heading("Photo no longer available.").waitFor();
       assert.equal(await pager.count(), 0);
     }
   );
@@ -103,7 +102,7 @@ test("the Viewer", async (t) => {
 
 test("F4: 23:30 on 31 December in Los Angeles; bad files show placeholders", async (t) => {
   const createdAt = Date.UTC(2026, 0, 1, 7, 30);
-  const { page } = await openApp(t, {
+  const { page, button, heading } = await openApp(t, {
     timeZone: "America/Los_Angeles",
     photos: [
       { createdAt, name: "corrupt.jpg", bytes: [0xff, 0xd8, 0xff, 0xe0, 1, 2, 3] },
@@ -114,8 +113,8 @@ test("F4: 23:30 on 31 December in Los Angeles; bad files show placeholders", asy
   await page.getByRole("checkbox", { name: "All of December 2025, 3 photos" }).waitFor();
   await becomes(() => page.getByTestId("placeholder").count(), 2);
 
-  await button(page, "Photo, 31 December 2025, 23:30").first().click();
-  await titled(page, "31 December 2025");
+  await button("Photo, 31 December 2025, 23:30").first().click();
+  await heading("31 December 2025").waitFor();
   await page.getByText("This picture can’t be shown.").first().waitFor();
 });
 
@@ -126,7 +125,7 @@ test("each format shows upright, or as a placeholder", needsSharedData, async (t
     file: sharedData("formats", name),
     createdAt: Date.UTC(2026, 4, 28 - at, 7)
   }));
-  const { page } = await openApp(t, { photos });
+  const { page, button, heading, tap } = await openApp(t, { photos });
   const decoded = (pictures) => pictures.filter((picture) => picture.naturalWidth > 0).length;
   // Chromium cannot decode HEIC.
   await becomes(() => page.getByTestId("placeholder").count(), 1);
@@ -143,10 +142,10 @@ test("each format shows upright, or as a placeholder", needsSharedData, async (t
     return [...canvas.getImageData(0, 0, 6, 4).data];
   }
   let first;
-  await button(page, "Photo, 28 May 2026, 12:00").click();
+  await tap("Photo, 28 May 2026, 12:00");
   for (const [at, name] of names.entries()) {
-    if (at) await button(page, "Next photo").press("Enter");
-    await titled(page, `${28 - at} May 2026`);
+    if (at) await button("Next photo").press("Enter");
+    await heading(`${28 - at} May 2026`).waitFor();
     const picture = pictureOf(page).locator("img");
     await becomes(() => picture.evaluateAll(decoded), name.endsWith(".heic") ? 0 : 1);
     if (!name.startsWith("orientation")) continue;

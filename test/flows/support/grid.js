@@ -1,19 +1,3 @@
-import assert from "node:assert/strict";
-import { setTimeout as delay } from "node:timers/promises";
-import { isDeepStrictEqual } from "node:util";
-
-const PATIENCE = 20_000;
-
-/** Waits until `read()` gives `wanted`. */
-export async function becomes(read, wanted) {
-  const deadline = Date.now() + PATIENCE;
-  let found;
-  while (!isDeepStrictEqual((found = await read()), wanted) && Date.now() < deadline) {
-    await delay(30);
-  }
-  assert.deepEqual(found, wanted);
-}
-
 /** The cells in view, in reading order. They are recycled, so the page's own order is another. */
 export const cellsInView = (page) =>
   page

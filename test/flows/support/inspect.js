@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import { createRequire } from "node:module";
 import { setTimeout as delay } from "node:timers/promises";
 
@@ -19,13 +20,14 @@ export async function screenshot(page, path) {
   }
 }
 
-/** The serious and critical faults that axe finds, one line each. */
-export async function accessibilityFaults(page) {
+/** Fails on the serious and critical faults that axe finds. */
+export async function assertAccessible(page) {
   if (!(await page.evaluate(() => "axe" in window))) await page.addScriptTag({ path: AXE });
   const { violations } = await page.evaluate(() =>
     window.axe.run({ resultTypes: ["violations"], iframes: false })
   );
-  return violations
+  const faults = violations
     .filter(({ impact }) => ["serious", "critical"].includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+  assert.deepEqual(faults, []);
 }

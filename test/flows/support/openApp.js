@@ -3,7 +3,8 @@ import startSite from "../../../dev/site/index.js";
 import borrowShared from "./borrowShared.js";
 import exportApp from "./exportApp.js";
 import createGestures from "./gestures.js";
-import { accessibilityFaults, screenshot } from "./inspect.js";
+import handsOn from "./handsOn.js";
+import { assertAccessible, screenshot } from "./inspect.js";
 import libraryOf from "./libraryOf.js";
 import openPage from "./openPage.js";
 import signInQuickly from "./signInQuickly.js";
@@ -105,6 +106,7 @@ export default async function openApp(t, options = {}) {
 
   return {
     ...createGestures({ page, cdp, touch: options.touch }),
+    ...handsOn(page),
     ...watched,
     url: site.url,
     page,
@@ -116,7 +118,7 @@ export default async function openApp(t, options = {}) {
     phone,
     close,
     screenshot: (path) => screenshot(page, path),
-    accessibilityFaults: () => accessibilityFaults(page),
+    assertAccessible: () => assertAccessible(page),
     signIn: (given) => signInThroughPopup(page, server, { contact, ...given }),
 
     async restart(given = {}) {

@@ -1,3 +1,5 @@
+import handsOn from "./handsOn.js";
+
 async function enter(popup, name, value) {
   const field = popup.locator(`input[name=${name}]`);
   await field.fill(value);
@@ -10,8 +12,7 @@ export default async function signInThroughPopup(page, server, { contact, button
   const screen = (await page.locator("#phone iframe").count())
     ? page.frameLocator("#phone iframe")
     : page;
-  const start = screen.getByRole("button", { name: button, exact: true });
-  const [popup] = await Promise.all([page.waitForEvent("popup"), start.click()]);
+  const [popup] = await Promise.all([page.waitForEvent("popup"), handsOn(screen).tap(button)]);
   await enter(popup, "contact", contact);
   await popup.locator("input[name=code]").waitFor();
   await Promise.all([
