@@ -3,8 +3,8 @@ import { createRequire } from "node:module";
 
 const CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
 
-/** Runs Expo's command line on the browser project, with no network and no questions. */
-export default function runExpo(args) {
+/** Runs Expo's command line on a browser project, with no network and no questions. */
+export default function runExpo(args, project = import.meta.dirname) {
   const env = {
     ...process.env,
     // CI would turn reloads off.
@@ -14,7 +14,7 @@ export default function runExpo(args) {
     EXPO_UNSTABLE_HEADLESS: "1"
   };
   const expo = spawn(process.execPath, [CLI, ...args], {
-    cwd: import.meta.dirname,
+    cwd: project,
     env,
     stdio: ["ignore", "pipe", "pipe"]
   });

@@ -10,6 +10,8 @@ import { withSystemScreens } from "./systemScreens.js";
 
 /** Starts the simulated phone in this page, and the app on it. */
 export default async function switchOn() {
+  // The time from here to the launch is the simulated phone's, not the app's.
+  performance.mark("loaded");
   const settings = withOwnersChoices(await (await fetch("/dev/settings")).json());
   const { phone, erase } = await openPhone(settings);
   obeyControls({ phone, erase, settings });
