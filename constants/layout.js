@@ -16,6 +16,3 @@ export const shadow = {
   card: { boxShadow: "0 2.5px 4px rgba(74, 55, 46, 0.16)" },
   raised: { boxShadow: "0 6px 20px rgba(74, 55, 46, 0.25)" }
 };
-
-/** For a scroll view in a dialog or a sheet, which a phone would stretch to the whole screen. */
-export const asTallAsContent = { flexGrow: 0 };

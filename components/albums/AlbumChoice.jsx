@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
-import { asTallAsContent, radius, size, space } from "../../constants/layout.js";
+import { radius, size, space } from "../../constants/layout.js";
 import { useCollection } from "../../contexts/CollectionContext.js";
 import useLive from "../../contexts/useLive.js";
 import Row from "../common/Row.jsx";
@@ -49,7 +49,6 @@ export default function AlbumChoice({ answer, overlay }) {
         onPress={() => answer(NEW_ALBUM)}
       />
       <FlatList
-        style={asTallAsContent}
         data={ids}
         keyExtractor={String}
         renderItem={({ item }) => <AlbumRow id={item} onPress={() => answer(item)} />}

@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import colors from "../../constants/colors.js";
-import { asTallAsContent, radius, shadow, space } from "../../constants/layout.js";
+import { radius, shadow, space } from "../../constants/layout.js";
 import Button from "./Button.jsx";
 import Overlay from "./Overlay.jsx";
 import Text from "./Text.jsx";
+
+const WIDEST = 420;
 
 /** The two-button dialog. Use `useConfirm` unless it has to hold children, such as a text field. */
 export default function Dialog({
@@ -18,14 +20,13 @@ export default function Dialog({
   ...overlay
 }) {
   const { t } = useTranslation();
+  const width = Math.min(0.85 * useWindowDimensions().width, WIDEST);
+  // In points, because a phone takes a `minWidth` in percent from the parent's parent.
+  const button = [styles.button, { minWidth: Math.floor((width - space.s) / 2 - space.list) - 1 }];
   return (
     <Overlay label={title} style={styles.middle} {...overlay}>
-      <View style={styles.dialog}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={asTallAsContent}
-          contentContainerStyle={styles.words}
-        >
+      <View style={[styles.dialog, { width }]}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.words}>
           <Text role="heading" variant="heading" centered>
             {title}
           </Text>
@@ -42,15 +43,10 @@ export default function Dialog({
               kind="soft"
               label={cancelLabel ?? t("cancel")}
               onPress={overlay.onClose}
-              style={styles.button}
+              style={button}
             />
           )}
-          <Button
-            label={confirmLabel ?? t("ok")}
-            busy={busy}
-            onPress={onConfirm}
-            style={styles.button}
-          />
+          <Button label={confirmLabel ?? t("ok")} busy={busy} onPress={onConfirm} style={button} />
         </View>
       </View>
     </Overlay>
@@ -60,8 +56,6 @@ export default function Dialog({
 const styles = StyleSheet.create({
   middle: { alignItems: "center", justifyContent: "center" },
   dialog: {
-    width: "85%",
-    maxWidth: 420,
     flexShrink: 1,
     marginBottom: space.gutter,
     borderRadius: radius.dialog,
@@ -71,5 +65,5 @@ const styles = StyleSheet.create({
   words: { gap: space.m, paddingHorizontal: space.list, paddingTop: space.xl },
   // Labels too long to stand side by side go one above the other.
   buttons: { flexDirection: "row", flexWrap: "wrap-reverse", gap: space.s, padding: space.list },
-  button: { flexGrow: 1, minWidth: "47%", maxWidth: "100%" }
+  button: { flexGrow: 1, maxWidth: "100%" }
 });

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import colors from "../../constants/colors.js";
-import { asTallAsContent, radius, space } from "../../constants/layout.js";
+import { radius, space } from "../../constants/layout.js";
 import GlyphButton from "./GlyphButton.jsx";
 import Overlay from "./Overlay.jsx";
 import Text from "./Text.jsx";
@@ -21,11 +21,7 @@ export default function Sheet({ title, scrolls = true, contentStyle, children, .
           <GlyphButton icon="close" label={t("close")} onPress={overlay.onClose} />
         </View>
         {scrolls ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={asTallAsContent}
-            contentContainerStyle={contentStyle}
-          >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
             {children}
           </ScrollView>
         ) : (

@@ -29,6 +29,7 @@ export default function Text({
         { color: colors[color] },
         isHand ? styles.hand : strong && styles.strong,
         centered && styles.centered,
+        rest.adjustsFontSizeToFit && styles.fitted,
         style
       ]}
       {...rest}
@@ -41,6 +42,8 @@ export default function Text({
 const styles = StyleSheet.create({
   strong: { fontFamily: fonts.strong },
   centered: { textAlign: "center" },
+  // If rounding leaves a set line height a hair too tall, iOS shrinks the letters to 4 points.
+  fitted: { lineHeight: undefined },
   // Its slanted last letter would be clipped.
   hand: { paddingRight: space.xs }
 });

@@ -13,6 +13,7 @@ export default function TitleBar({ title, action, onBack }) {
   const { top } = useSafeAreaInsets();
   const goBack = useGoBack();
   const [{ width: actionWidth }, measureAction] = useMeasured();
+  const endWidth = Math.max(size.touch, actionWidth);
 
   return (
     <View style={[styles.bar, { marginTop: top }]}>
@@ -24,6 +25,8 @@ export default function TitleBar({ title, action, onBack }) {
           onPress={onBack ?? goBack}
         />
       </View>
+      {/* Takes spare room first, to match a wide action and so keep the title centred. */}
+      <View style={[styles.balance, { maxWidth: endWidth - size.touch }]} />
       <Text
         role="heading"
         variant="heading"
@@ -34,8 +37,7 @@ export default function TitleBar({ title, action, onBack }) {
       >
         {title}
       </Text>
-      {/* The sides are equal, and so the title centred, until the action needs more room. */}
-      <View style={[styles.side, styles.end, { minWidth: Math.max(size.touch, actionWidth) }]}>
+      <View style={[styles.side, styles.end, { width: endWidth }]}>
         <View style={styles.actionRoom}>
           <View onLayout={measureAction}>{action}</View>
         </View>
@@ -51,7 +53,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: space.s
   },
-  side: { flex: 1, minWidth: size.touch },
+  side: { flexGrow: 1, width: size.touch },
+  balance: { flexGrow: 1000 },
   end: { alignItems: "flex-end" },
   actionRoom: { width: 160, alignItems: "flex-end", pointerEvents: "box-none" },
   title: { flexShrink: 1 }
