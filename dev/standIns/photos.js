@@ -1,4 +1,9 @@
+import { chunks } from "../../utils/chunks.js";
 import SandiqError from "../../utils/SandiqError.js";
+import { nextTurn } from "./nextTurn.js";
+
+// As in the adapter, which asks the system for them a page at a time.
+const SCREENSHOT_PAGE = 2000;
 
 export default function photosService(world, app, { makeThumbnail }) {
   const { appState, clock, disk, faults, habits, library, pictures, prompts } = world;
@@ -91,10 +96,15 @@ export default function photosService(world, app, { makeThumbnail }) {
     return (habits.confirmsRemoval ? removeWithPrompt : removeSilently)([...assetIds]);
   }
 
-  function screenshotIds(limit) {
+  async function screenshotIds(limit) {
     if (!habits.flagsScreenshots) return null;
     const latest = library.inOrder("screenshots").slice(0, limit);
-    return new Set(latest.map((photo) => photo.assetId));
+    const ids = new Set();
+    for (const page of chunks(latest, SCREENSHOT_PAGE)) {
+      if (ids.size) await nextTurn();
+      for (const { assetId } of page) ids.add(assetId);
+    }
+    return ids;
   }
 
   function list({ by = "createdAt", offset = 0, limit }) {
