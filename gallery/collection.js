@@ -27,13 +27,28 @@ const SCANNED_FEATURES = { library: createLibrary, screenshots: createScreenshot
 
 const databaseOf = (services, ownerKey) => services.storage.open(`sandiq-${ownerKey}`);
 
+async function inLibraryOf(ownerKey, shared, work) {
+  const collection = createCollection(shared, ownerKey, { makers: SCANNED_FEATURES });
+  try {
+    await collection.loadFirstScreen();
+    await collection.loadTheRest();
+    await work(collection.library);
+  } finally {
+    await collection.close();
+  }
+}
+
 /** Every owner on this phone has records of the same photos, and the text read from them. */
 async function inLibrariesBesides(ownerKey, shared, work) {
   for (const otherKey of shared.account.ownerKeys.value.filter((key) => key !== ownerKey)) {
-    const other = createCollection(shared, otherKey, { makers: SCANNED_FEATURES });
-    const loaded = other.loadFirstScreen().then(other.loadTheRest);
-    await loaded.then(() => work(other.library)).catch(shared.report);
-    await other.close();
+    const attempt = () => inLibraryOf(otherKey, shared, work);
+    try {
+      await attempt().catch(attempt);
+    } catch (error) {
+      // A full disk passes. Another owner's broken database must not hold up this one for good.
+      if (error.code === "disk_full") throw error;
+      shared.report(error);
+    }
   }
 }
 

@@ -17,6 +17,7 @@ export default function createCatalog({ store, services }) {
   const screenshotChoices = store.table("screenshotChoices");
   const index = createPhotoIndex(store, records);
   const forgetters = [];
+  const newIdListeners = [];
 
   // The one gate for every list, count, search and share. A vault photo has no record at all.
   const passesGate = (record, trashed) =>
@@ -46,6 +47,12 @@ export default function createCatalog({ store, services }) {
     forgetters.forEach((forget) => forget(draft, id));
   }
 
+  function noteNewAssetId(draft, id) {
+    // The owner trashed the photo as it was, under the id it had.
+    draft.remove(trashedAt, id);
+    newIdListeners.forEach((listener) => listener(draft, id));
+  }
+
   function markMissing(draft, id) {
     const record = draft.get(records, id);
     if (record) draft.set(records, id, encodeRecord({ ...decodeRecord(record), isMissing: true }));
@@ -55,6 +62,7 @@ export default function createCatalog({ store, services }) {
     records,
     index,
     forgetContent,
+    noteNewAssetId,
     markMissing,
 
     forFeatures: {
@@ -86,6 +94,9 @@ export default function createCatalog({ store, services }) {
 
       /** `forget(draft, id)` drops what was derived from a picture that is edited, gone or hidden. */
       onForget: (forget) => void forgetters.push(forget),
+
+      /** `listener(draft, id)` joins the change that matches a photo under a new asset id. */
+      onNewAssetId: (listener) => void newIdListeners.push(listener),
 
       treatAsScreenshots: (ids, choice) =>
         store.change((draft) => ids.forEach((id) => draft.set(screenshotChoices, id, choice))),

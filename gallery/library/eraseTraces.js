@@ -4,7 +4,7 @@ const labelOf = ({ date, name }) => `${date}\t${name}`;
 
 /**
  * For photos that have gone into the vault. A record of a copy that was deleted or moved outside
- * the app still holds their name and text, so this conceals each that has no photo on the phone.
+ * the app still holds their name and text, so this conceals each whose photo is not seen.
  */
 export default async function eraseTraces({ store, catalog, removal }, photos, sparedIds = []) {
   const { records, index, forFeatures } = catalog;
@@ -18,8 +18,9 @@ export default async function eraseTraces({ store, catalog, removal }, photos, s
     if (photo && labels.has(labelOf(photo))) alike.push(photo);
   }
   if (!alike.length) return;
-  const { absent, changed } = await removal.lookFor(alike);
+  const { present = [] } = await removal.lookFor(alike).catch(() => ({}));
+  const staying = new Set(present);
   await store.change((draft) => {
-    for (const { id } of [...absent, ...changed]) forFeatures.conceal(draft, id);
+    for (const photo of alike) if (!staying.has(photo)) forFeatures.conceal(draft, photo.id);
   });
 }

@@ -16,9 +16,18 @@ function addTo(lists, key, item) {
   lists.get(key).push(item);
 }
 
-/** Matches the assets of one scan with the catalog's records. */
-export default async function createReconciler({ catalog, store, clock }) {
-  const { records, forgetContent, forFeatures } = catalog;
+/** Whether one of the assets has a key. With no list of them, any may. */
+function expecting(assets, keyOf) {
+  const keys = assets && new Set(assets.map(keyOf));
+  return (key) => !keys || keys.has(key);
+}
+
+/**
+ * Matches the assets of one scan with the catalog's records. If it will take `only` a few, naming
+ * them spares it an index of the whole library.
+ */
+export default async function createReconciler({ catalog, store, clock, only }) {
+  const { records, forgetContent, noteNewAssetId } = catalog;
   const knownCount = store.lengthOf(records);
   const seen = new Uint8Array(knownCount);
   const idsByAsset = new Map();
@@ -37,9 +46,11 @@ export default async function createReconciler({ catalog, store, clock }) {
     }
   }
 
+  const isExpected = expecting(only, (asset) => asset.assetId);
   await eachRecord((id, record) => {
     const assetId = assetIdOfRecord(record);
     if (!isMissingRecord(record)) presentCount++;
+    if (!isExpected(assetId)) return;
     if (!isMissingRecord(record) || !idsByAsset.has(assetId)) idsByAsset.set(assetId, id);
   });
 
@@ -61,8 +72,7 @@ export default async function createReconciler({ catalog, store, clock }) {
     const record = draft.get(records, id);
     if (!record) return;
     const photo = decodeRecord(record);
-    // The owner trashed the photo as it was, under the id it had.
-    if (photo.assetId !== asset.assetId) draft.remove(forFeatures.trashedAt, id);
+    if (photo.assetId !== asset.assetId) noteNewAssetId(draft, id);
     if (!isSamePhoto(photo, asset)) forgetContent(draft, id);
     if (photo.isMissing) presentCount++;
     seen[id] = 1;
@@ -78,9 +88,11 @@ export default async function createReconciler({ catalog, store, clock }) {
   }
 
   async function indexFingerprints() {
+    const isWanted = expecting(only, (asset) => fingerprintOf(identityOf(asset)));
     idsByFingerprint = new Map();
     await eachRecord((id, record) => {
-      if (!seen[id]) addTo(idsByFingerprint, fingerprintOfRecord(record), id);
+      const fingerprint = fingerprintOfRecord(record);
+      if (!seen[id] && isWanted(fingerprint)) addTo(idsByFingerprint, fingerprint, id);
     });
   }
 

@@ -37,15 +37,16 @@ export default async function scan(context, { thorough, lastSummary, access, pau
   const summary = JSON.stringify([access, total, recent]);
   if (summary === lastSummary && !thorough) return summary;
 
-  const reconciler = await createReconciler({ catalog, store, clock });
-  const changes = await reconciler.take(recent, await screenshotRule(2 * RECENT_COUNT));
+  const glance = await createReconciler({ catalog, store, clock, only: recent });
+  const changes = await glance.take(recent, await screenshotRule(2 * RECENT_COUNT));
   catalog.index.publish();
-  if (!thorough && changes < RECENT_COUNT && reconciler.accountsFor(total)) {
-    await changeEach(reconciler.doubtful(), reconciler.settleRest);
+  if (!thorough && changes < RECENT_COUNT && glance.accountsFor(total)) {
+    await changeEach(glance.doubtful(), glance.settleRest);
     return summary;
   }
 
   await pause();
+  const reconciler = await createReconciler({ catalog, store, clock });
   const isScreenshot = await screenshotRule(Infinity);
   let listed = 0;
   for (let page; !page || page.length === LISTING_PAGE; listed += page.length) {

@@ -20,7 +20,10 @@ export function addSize(total, bytes, sign = 1) {
 export default function createSizes({ store, services, presence }, library) {
   const { photos: phone } = services;
   const table = store.table("sizes");
-  library.onForget((draft, id) => draft.remove(table, id));
+  const forget = (draft, id) => draft.remove(table, id);
+  library.onForget(forget);
+  // Its old id may have named another photo by the time it was measured.
+  library.onNewAssetId(forget);
   const onPhone = (id) => library.photo(id) ?? library.trashedPhoto(id);
 
   async function sizeOf({ id, assetId }) {

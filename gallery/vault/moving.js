@@ -30,7 +30,7 @@ export default function createMoving(context, parts) {
     shelf.show(moves.map(({ item }) => item));
     // First, because the change below drops the only note of what to look for.
     const ownIds = moves.map(({ photoId }) => photoId);
-    await library.eraseTraces(originalsOf(moves), ownIds).catch(report);
+    await library.eraseTraces(originalsOf(moves), ownIds);
     await inOtherLibraries((other) => other.eraseTraces(originalsOf(moves)));
     await store.change((draft) => {
       for (const move of moves) {
@@ -56,9 +56,7 @@ export default function createMoving(context, parts) {
     return remaining;
   }
 
-  async function settle() {
-    const moves = records.moving();
-    if (!moves.length) return;
+  async function settleEach(moves) {
     // Android's prompt outlives the app, and can still be accepted until the app is in front.
     const noPromptIsUp = presence.isActive.value;
     await shelf.load();
@@ -70,6 +68,11 @@ export default function createMoving(context, parts) {
     if (!noPromptIsUp) return;
     for (const { item } of remaining) await shelf.remove(item);
     await records.drop(records.moving());
+  }
+
+  async function settle() {
+    const moves = records.moving();
+    if (moves.length) await library.withoutScanning(() => settleEach(moves));
   }
 
   /** Returns how many originals were seen to go, and the refusal if there was one. */

@@ -106,3 +106,12 @@ test("a photo cropped in the middle of a scan stays one photo", async () => {
   await phone.settle();
   assertAlbumsHold(app);
 });
+
+test("a size measured before the scan that finds a re-index does not stay", async () => {
+  const { phone, library, ids } = await withAlbums(ALIKE["same-named files"]);
+  phone.photos.rotateIds();
+  await library.sizes.measure(ids);
+  await leaveAndReturn(phone);
+  await library.sizes.measure(ids);
+  assert.deepEqual(ids.map(library.sizes.get), [1, 2, 3]);
+});

@@ -205,3 +205,19 @@ test("whichever calls fail during a move and an export, no photo is lost", async
   );
   await fc.assert(noneIsLost, { seed: 4, numRuns: 40 });
 });
+
+test("an original that a re-index saves from deletion stays in the Library", async () => {
+  const { phone, vault, library, ids } = await withVault();
+  let settle;
+  phone.prompts.answer("removal", () => {
+    phone.photos.reindex();
+    settle = phone.faults.hold("files.list");
+    return false;
+  });
+  const moving = vault.moveIn([ids[0]]);
+  await phone.settle();
+  settle();
+  assert.equal((await moving).unconfirmed, 1);
+  await phone.settle();
+  assert.equal(library.photos().length, ids.length);
+});
