@@ -7,6 +7,7 @@ const sections = new Map(
 );
 const listIn = (heading) => sections.get(heading).flatMap((line) => line.split(" | "));
 const [STATUS_BARS, ICONS, TIMES, NAMES] = ["status-bars", "icons", "times", "names"].map(listIn);
+const [TITLES, AUTHORS] = ["titles", "authors"].map(listIn);
 const MISREAD_AS = new Map(
   listIn("misreadings").map((entry) => [entry[0], entry.split(" ").slice(1)])
 );
@@ -58,15 +59,20 @@ export default function createCamera(random) {
     return text.split("\n").map(dress).join("\n");
   }
 
+  const fill = (heading, text) =>
+    withLineBreaks(pick(sections.get(heading) ?? ["{text}"]))
+      .replaceAll("{name}", () => pick(NAMES))
+      .replaceAll("{time}", pick(TIMES))
+      .replace("{title}", pick(TITLES))
+      .replace("{author}", pick(AUTHORS))
+      .replace("{text}", () => text);
+
   function frame(text, row) {
     const language = pick(PHONE_LANGUAGES[languageOf(row)]);
     const app = row.category === "chats" || chance(0.15) ? "messenger" : "any";
     // A messenger with nothing else to go by is a chat, so only a long text is "other" in one.
     if (app === "messenger" && row.category === "other" && text.length < 250) return text;
-    return withLineBreaks(pick(sections.get(`${app} ${language}`)))
-      .replaceAll("{name}", () => pick(NAMES))
-      .replaceAll("{time}", pick(TIMES))
-      .replace("{text}", () => text);
+    return fill(`${app} ${language}`, text);
   }
 
   function misread(text) {
@@ -88,6 +94,7 @@ export default function createCamera(random) {
     let { text } = row;
     if (chance(0.6)) text = crop(text, row);
     if (row.isWritten) text = obscure(text);
+    if (row.isWritten && !row.isScreen && chance(0.4)) text = fill(`around ${row.category}`, text);
     if (row.lang === "uz" && chance(0.3)) text = toUzbekCyrillic(text);
     if (chance(0.03)) text = pick([text.toUpperCase(), text.toLowerCase()]);
     if (row.category === "chats" && !row.isScreen && chance(onScreen ? 0.85 : 0.15)) {

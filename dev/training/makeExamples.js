@@ -7,6 +7,11 @@ const EXAMPLES_PER_CATEGORY_AND_LANGUAGE = 1800;
 // A page about one of these wanders into history or news and is still about it.
 const MAY_DIGRESS = ["recipes", "products", "places", "movies"];
 
+const SHARE_OF_SCREENS = 0.25;
+const LARGEST_SOURCE = 150;
+
+const weightOf = (source) => Math.sqrt(Math.min(source.length, LARGEST_SOURCE));
+const groupOf = (row) => [row.category, languageOf(row), Boolean(row.isScreen)].join();
 const isWrittenProse = ({ isWritten, isScreen }) => isWritten && !isScreen;
 
 function groupsOf(rows, keyOf) {
@@ -15,8 +20,8 @@ function groupsOf(rows, keyOf) {
 }
 
 /**
- * Draws as many examples for each category in each language, and within those as many from each
- * source, so that neither a language nor a large source's style is taken for a category.
+ * Draws as many examples for each category in each language, and spreads them over its sources, so
+ * that neither a language nor a large source's style is taken for a category.
  */
 export default function makeExamples(design, texts, random) {
   const { chance, pick, shuffled } = random;
@@ -46,10 +51,12 @@ export default function makeExamples(design, texts, random) {
     });
   }
 
-  return groupsOf(texts, (row) => row.category + languageOf(row)).flatMap((group) => {
+  return groupsOf(texts, groupOf).flatMap((group) => {
+    const share = group[0].isScreen ? SHARE_OF_SCREENS : 1 - SHARE_OF_SCREENS;
     const sources = groupsOf(group, ({ source }) => source);
+    const total = sources.reduce((sum, rows) => sum + weightOf(rows), 0);
     return sources.flatMap((rows) =>
-      draw(rows, EXAMPLES_PER_CATEGORY_AND_LANGUAGE / sources.length)
+      draw(rows, (EXAMPLES_PER_CATEGORY_AND_LANGUAGE * share * weightOf(rows)) / total)
     );
   });
 }

@@ -1,6 +1,3 @@
-// The two judges are trained apart and err apart, so their scores are added.
-const WORDS_SAY = 0.4;
-const NETWORK_SAY = 0.6;
 const SURE_ENOUGH = 0.35;
 // Fewer than this is a number or a short word, which says nothing.
 const FEWEST_BUCKETS = 4;
@@ -49,9 +46,8 @@ export function classify(model, { buckets, measures }) {
   if (buckets.length < FEWEST_BUCKETS) return "other";
   const byWords = scoreWords(model, buckets);
   const byNetwork = runNetwork(model, measures).scores;
-  const chances = softmax(
-    byWords.map((score, i) => WORDS_SAY * score + NETWORK_SAY * byNetwork[i])
-  );
+  // The two judges are trained apart and err apart, so their scores are averaged.
+  const chances = softmax(byWords.map((score, i) => (score + byNetwork[i]) / 2));
   const best = Math.max(...chances);
   return best >= SURE_ENOUGH ? model.categories[chances.indexOf(best)] : "other";
 }

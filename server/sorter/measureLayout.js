@@ -18,6 +18,7 @@ const LINE_PATTERNS = Object.values({
   endsWithTime: /#:##[^\n]{0,3}$/gm,
   onlyYear: /^####$/gm,
   listItem: /;$/gm,
+  unwrapped: /^.{16}/gm,
   wordless: /^[^wWU\n]+$/gm
 });
 
@@ -42,6 +43,8 @@ const PATTERNS = Object.values({
   sentence: /w[.?!]/g,
   question: /\?/g,
   exclamation: /!/g,
+  verse: /,\n?W/g,
+  shortClause: /[,.][wW]{2,4}(?=[,.])/g,
   innerName: /wW/g,
   fullName: /[w,]WW/g,
   capitals: /U/g,

@@ -3,7 +3,7 @@ import { gunzipSync, gzipSync } from "node:zlib";
 export const MODEL_PATH = new URL("model.json.gz", import.meta.url);
 
 /** Raise it when the file's fields, or what a text is turned into, change. */
-const FORMAT = 1;
+const FORMAT = 2;
 
 const rounded = (weights) => Array.from(weights, (weight) => Number(weight.toFixed(4)));
 

@@ -66,6 +66,36 @@ for (const [category, [en, ru, uz]] of Object.entries(SCREENS)) {
   });
 }
 
+// Prose with no title, price or control to give it away, likewise model-written and not trained on.
+const PROSE = {
+  "a plot": [
+    "movies",
+    "When his sister vanishes, a retired thief teams up with a rookie cop and uncovers a conspiracy.",
+    "Когда пропадает сестра, бывший вор объединяется с юной сыщицей и узнаёт о заговоре.",
+    "Singlisi gʻoyib boʻlgach, sobiq oʻgʻri yosh izquvar bilan birlashadi va fitnani fosh etadi."
+  ],
+  "a first-person story": [
+    "other",
+    "I stood by the gate and waited. My mother came out at last, looked at me and said nothing.",
+    "Я стоял у калитки и ждал. Наконец вышла мать, посмотрела на меня и ничего не сказала.",
+    "Darvoza oldida kutib turdim. Nihoyat onam chiqdi, menga bir qaradi-yu, indamadi."
+  ],
+  "a building's history": [
+    "places",
+    "The fort was rebuilt in brick in 1780. Its two towers survive, and the courtyard is now a museum.",
+    "Крепость перестроили в кирпиче в 1780 году. Сохранились две башни, во дворе открыт музей.",
+    "Qalʼa 1780-yilda gʻishtdan qayta tiklangan. Ikki burji saqlanib qolgan, hovlisida muzey bor."
+  ]
+};
+
+for (const [kind, [category, en, ru, uz]] of Object.entries(PROSE)) {
+  test(`${kind} is sorted under ${category} in every language and script`, async () => {
+    for (const text of [en, ru, uz, toUzbekCyrillic(uz)]) {
+      assert.equal(await categoryOf(text), category, text);
+    }
+  });
+}
+
 test("a recipe sent in a messenger is a recipe", async () => {
   for (const [language, recipe] of SCREENS.recipes.entries()) {
     const [name, status, ...rest] = SCREENS.chats[language].split("\n");
