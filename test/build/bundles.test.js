@@ -17,7 +17,7 @@ const hermesFolder = HERMES_FOLDERS[`${process.platform}-${process.arch}`];
 const needsHermes = { skip: !hermesFolder && "Hermes has no compiler for this computer" };
 
 // An optimised compile would take a minute more and show nothing more.
-const QUICKLY = ["--no-bytecode", "--no-minify", "--max-workers", "2"];
+const QUICKLY = ["--no-bytecode", "--no-minify", "--max-workers", "1"];
 
 function exported(platform) {
   const { bundle, assets } = readJson(output, "metadata.json").fileMetadata[platform];
@@ -31,7 +31,10 @@ function exported(platform) {
 
 before(async () => {
   await runExpo(["export", "--source-maps", "--output-dir", output, ...QUICKLY], {
-    env: { EXPO_PUBLIC_SERVER_URL: "https://sandiq.invalid" }
+    env: {
+      EXPO_PUBLIC_SERVER_URL: "https://sandiq.invalid",
+      EXPO_OVERRIDE_METRO_CONFIG: path.join(import.meta.dirname, "metro.config.cjs")
+    }
   });
 });
 

@@ -13,8 +13,15 @@ export function scratchFolder() {
   return folder;
 }
 
+// With Node's usual heap, much of bundling goes on collecting garbage.
+const ROOMY_HEAP = "--max-semi-space-size=128";
+
 export const runExpo = (args, { cwd = ROOT, env } = {}) =>
-  promisify(execFile)(process.execPath, [path.join(ROOT, "node_modules/expo/bin/cli"), ...args], {
-    cwd,
-    env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env }
-  });
+  promisify(execFile)(
+    process.execPath,
+    [ROOMY_HEAP, path.join(ROOT, "node_modules/expo/bin/cli"), ...args],
+    {
+      cwd,
+      env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env }
+    }
+  );
