@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import Svg from "react-native-svg";
 import Chest, { CHEST_SIDE, HINGE } from "./mascot/Chest.jsx";
@@ -9,7 +10,7 @@ export const lidHinge = (size) => [...HINGE.map((at) => (at * size) / CHEST_SIDE
  * Sandiq's painted chest. `mood` is plain, open, sleepy, searching or locked. To animate the lid,
  * lay `part="lid"`, which is always drawn shut, over `part="body"`.
  */
-export default function Mascot({ size = CHEST_SIDE, mood, part, style }) {
+function Mascot({ size = CHEST_SIDE, mood, part, style }) {
   return (
     <View aria-hidden style={style}>
       <Svg width={size} height={size} viewBox={`0 0 ${CHEST_SIDE} ${CHEST_SIDE}`}>
@@ -18,3 +19,5 @@ export default function Mascot({ size = CHEST_SIDE, mood, part, style }) {
     </View>
   );
 }
+
+export default memo(Mascot);

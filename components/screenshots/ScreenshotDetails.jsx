@@ -7,7 +7,6 @@ import { useCollection } from "../../contexts/CollectionContext.js";
 import useAction from "../../contexts/useAction.js";
 import useCopy from "../../contexts/useCopy.js";
 import useLive from "../../contexts/useLive.js";
-import findDetails from "../../gallery/search/findDetails.js";
 import Banner from "../common/Banner.jsx";
 import Button from "../common/Button.jsx";
 import Card from "../common/Card.jsx";
@@ -16,6 +15,9 @@ import Text from "../common/Text.jsx";
 import FoundDetail from "./FoundDetail.jsx";
 import useChooseCategory from "./useChooseCategory.js";
 import useReadText from "./useReadText.js";
+
+// Required late, or the first photo opened would wait for the world's phone numbering plans.
+const findDetails = (text) => require("../../gallery/search/findDetails.js").default(text);
 
 /** In the Viewer: a screenshot's category, the numbers and links found in it, and its text. */
 export default function ScreenshotDetails({ id }) {

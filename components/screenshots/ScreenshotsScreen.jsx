@@ -1,17 +1,17 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import useOpenViewer from "../../contexts/useOpenViewer.js";
 import useSelection from "../../contexts/useSelection.js";
 import GlyphButton from "../common/GlyphButton.jsx";
 import HeaderBand from "../common/HeaderBand.jsx";
 import Page from "../common/Page.jsx";
-import SearchBox from "../common/SearchBox.jsx";
 import PhotoAccessGate from "../onboarding/PhotoAccessGate.jsx";
 import PhotoGrid from "../photo/PhotoGrid.jsx";
 import SelectionFooter from "../photo/SelectionFooter.jsx";
 import usePhotoActions from "../photo/usePhotoActions.js";
 import CategoryChips from "./CategoryChips.jsx";
 import NoScreenshots from "./NoScreenshots.jsx";
+import QueryBox from "./QueryBox.jsx";
 import ReadingNotice from "./ReadingNotice.jsx";
 import RetryNotice from "./RetryNotice.jsx";
 import SearchResults from "./SearchResults.jsx";
@@ -21,9 +21,8 @@ import useScreenshotList from "./useScreenshotList.js";
 
 export default function ScreenshotsScreen() {
   const { t } = useTranslation("screenshots");
-  const [typed, setTyped] = useState("");
+  const [query, setQuery] = useState("");
   const [category, setCategory] = useState(null);
-  const query = useDeferredValue(typed).trim();
   const { list, readList, counts, isStillSearching } = useScreenshotList(query, category);
   const selection = useSelection(list);
   const actions = usePhotoActions();
@@ -38,7 +37,7 @@ export default function ScreenshotsScreen() {
   );
   const band = (
     <HeaderBand action={selectButton}>
-      <SearchBox label={t("search")} value={typed} onChangeText={setTyped} />
+      <QueryBox label={t("search")} onQuery={setQuery} />
     </HeaderBand>
   );
   const notices = (

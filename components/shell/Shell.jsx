@@ -38,7 +38,11 @@ export default function Shell() {
   }, [isReady]);
 
   return (
-    <View onTouchMove={presence.noteGesture} style={styles.shell}>
+    <View
+      onTouchStart={presence.noteGesture}
+      onTouchMove={presence.noteGesture}
+      style={styles.shell}
+    >
       <StatusBar style="dark" />
       <ReaderHost />
       {isReady && (

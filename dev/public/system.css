@@ -15,6 +15,11 @@ body {
 * {
   scrollbar-width: none;
 }
+/* A phone keeps a covered screen laid out. With no size, a FlashList would mount all its rows. */
+#root [aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
 
 /* What the phone's system draws over the app. */
 .system {

@@ -130,7 +130,7 @@ test("each format shows upright, or as a placeholder", needsSharedData, async (t
   // Chromium cannot decode HEIC.
   await becomes(() => page.getByTestId("placeholder").count(), 1);
   await becomes(
-    () => page.locator("[data-testid=cell] img").evaluateAll(decoded),
+    () => page.locator("[data-testid=grid] img").evaluateAll(decoded),
     names.length - 1
   );
 

@@ -20,14 +20,22 @@ function GridCell({ id, left, top, width, height, shared }) {
   }, [id, selection, photoOf, labelOf, describe]);
   const isSelecting = selection?.isActive;
   const role = isSelecting ? "checkbox" : "button";
+  const place = { position: "absolute", left, top, width, height };
+  const frame = isSelected ? [place, styles.selected] : place;
 
-  // The control lies over the picture, so that a change of role leaves the picture mounted.
+  // The control lies over the picture, so that a change of role leaves the picture mounted. A plain
+  // cell is those two views alone, since each one more is paid for on every row that scrolls in.
   return (
-    <View testID="cell" style={[styles.cell, { left, top, width, height }]}>
-      <View aria-hidden style={[styles.picture, isSelected && styles.selected]}>
-        {Picture ? <Picture key={id} id={id} /> : <Thumbnail uri={uri} fromTop={isScreenshot} />}
-        {Overlay && <Overlay id={id} />}
-      </View>
+    <>
+      {isSelected && <View style={[place, styles.backing]} />}
+      {Picture || Overlay ? (
+        <View aria-hidden style={[frame, styles.backing]}>
+          {Picture ? <Picture key={id} id={id} /> : <Thumbnail uri={uri} fromTop={isScreenshot} />}
+          {Overlay && <Overlay id={id} />}
+        </View>
+      ) : (
+        <Thumbnail uri={uri} fromTop={isScreenshot} style={frame} />
+      )}
       <Pressable
         key={role}
         testID="photo"
@@ -37,19 +45,19 @@ function GridCell({ id, left, top, width, height, shared }) {
         delayLongPress={LONG_PRESS}
         onPress={() => (isSelecting ? selection.toggle(id) : open(id))}
         onLongPress={selection && (() => selection.add(id))}
-        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
-      />
-      {isSelecting && <SelectionMark isOnPicture isSelected={isSelected} style={styles.mark} />}
-    </View>
+        style={({ pressed }) => (pressed ? [place, styles.pressed] : place)}
+      >
+        {isSelecting && <SelectionMark isOnPicture isSelected={isSelected} style={styles.mark} />}
+      </Pressable>
+    </>
   );
 }
 
 export default memo(GridCell);
 
 const styles = StyleSheet.create({
-  cell: { position: "absolute", backgroundColor: colors.blush },
-  picture: { flex: 1, overflow: "hidden" },
-  selected: { borderRadius: radius.field, transform: [{ scale: 0.84 }] },
+  backing: { backgroundColor: colors.blush },
+  selected: { overflow: "hidden", borderRadius: radius.field, transform: [{ scale: 0.84 }] },
   pressed: { opacity: 0.4, backgroundColor: colors.page },
   mark: { position: "absolute", top: space.xs, right: space.xs }
 });

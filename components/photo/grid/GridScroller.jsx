@@ -84,6 +84,7 @@ export default function GridScroller({ wanted, cellProps, onOpen, hidesRows, chi
       {(hasHandle || isHeld) && (
         <ScrollHandle
           {...{ layout, offset, isHeld }}
+          row={gridWindow.row}
           month={topSection.month}
           onHold={setIsHeld}
           onMove={moveTo}

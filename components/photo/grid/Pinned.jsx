@@ -1,13 +1,15 @@
 import { StyleSheet } from "react-native";
-import Animated, { clamp, useAnimatedStyle } from "react-native-reanimated";
+import Animated, { clamp, useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
 import { HEADING_HEIGHT } from "./MonthHeading.jsx";
 
 /** Holds a section's heading at the top of the grid until the next one pushes it away. */
 export default function Pinned({ section, offset, children }) {
   const { top, bottom } = section;
-  const pushed = useAnimatedStyle(() => ({
-    transform: [{ translateY: clamp(offset.get(), top, bottom - HEADING_HEIGHT) - offset.get() }]
-  }));
+  // Derived, so that the view is left alone in the many frames where this stays zero.
+  const push = useDerivedValue(
+    () => clamp(offset.get(), top, bottom - HEADING_HEIGHT) - offset.get()
+  );
+  const pushed = useAnimatedStyle(() => ({ transform: [{ translateY: push.get() }] }));
   return <Animated.View style={[styles.pinned, pushed]}>{children}</Animated.View>;
 }
 

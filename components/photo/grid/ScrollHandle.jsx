@@ -3,8 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   clamp,
-  ReduceMotion,
-  useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
   useSharedValue,
@@ -16,19 +14,20 @@ import { radius, shadow, size, space } from "../../../constants/layout.js";
 import useFormat from "../../../contexts/useFormat.js";
 import Icon from "../../common/Icon.jsx";
 import Text from "../../common/Text.jsx";
+import useChangedWithin from "./useChangedWithin.js";
 
-const LINGER = { duration: 2000, reduceMotion: ReduceMotion.Never };
+const LINGER = 2000;
 const OUT_OF_SIGHT = 2 * size.touch;
 
 /** Slides in while the grid scrolls. Dragging it crosses the whole list and names the month. */
-export default function ScrollHandle({ layout, offset, month, isHeld, onHold, onMove }) {
+export default function ScrollHandle({ layout, offset, row, month, isHeld, onHold, onMove }) {
   const format = useFormat();
   const { maxOffset } = layout;
   const top = layout.headingHeight + space.xs;
   const travel = Math.max(1, layout.height - top - size.bar - space.gutter);
   const heldAt = useSharedValue(null);
   const grabbedAt = useSharedValue({ share: 0, y: 0 });
-  const linger = useSharedValue(0);
+  const hasMoved = useChangedWithin(row, LINGER);
 
   // As state, so that positions which arrive faster than the grid draws are skipped.
   const [share, setShare] = useState(null);
@@ -37,21 +36,14 @@ export default function ScrollHandle({ layout, offset, month, isHeld, onHold, on
     if (share !== null) move();
   }, [share]);
 
-  useAnimatedReaction(
-    () => offset.get(),
-    (now, before) => {
-      if (before === null || now === before) return;
-      linger.set(1);
-      linger.set(withTiming(0, LINGER));
-    }
-  );
-  const isShown = useDerivedValue(() => linger.get() > 0 || heldAt.get() !== null);
+  const isShown = useDerivedValue(() => hasMoved || heldAt.get() !== null);
   const away = useDerivedValue(() => withTiming(isShown.get() ? 0 : OUT_OF_SIGHT));
+  // Whole, so that in a long list most frames leave the view alone.
+  const down = useDerivedValue(() =>
+    Math.round(travel * (heldAt.get() ?? clamp(offset.get() / maxOffset, 0, 1)))
+  );
   const placed = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: away.get() },
-      { translateY: travel * (heldAt.get() ?? clamp(offset.get() / maxOffset, 0, 1)) }
-    ]
+    transform: [{ translateX: away.get() }, { translateY: down.get() }]
   }));
 
   const drag = useMemo(

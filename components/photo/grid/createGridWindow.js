@@ -2,7 +2,7 @@ import { batch, computed, signal } from "@preact/signals-core";
 import keptPlace from "./keptPlace.js";
 import { indexesBetween, within } from "./layOutGrid.js";
 
-const SPARE_ROWS = 3;
+const SPARE_ROWS = 2;
 
 /** Each photo stays in the slot that shows it, and a newcomer takes over a slot that is free. */
 function fillSlots(slots, cells, keepsIdle) {
@@ -24,23 +24,34 @@ export default function createGridWindow(firstLayout) {
   const layout = signal(firstLayout);
   const offset = signal(0);
   const row = computed(() => Math.floor(offset.value / layout.value.rowHeight));
+  // None on opening and after a leap, so that the rows in view come first.
+  const spareRows = signal(0);
   let drawn = { slots: [] };
   let heldId;
 
-  function moveTo(wanted) {
+  function shiftTo(wanted) {
     const to = within(wanted, 0, layout.value.maxOffset);
     if (to === offset.value) return null;
     offset.value = to;
     return to;
   }
 
+  const moveTo = (wanted) =>
+    batch(() => {
+      if (Math.abs(wanted - offset.value) > layout.value.height) spareRows.value = 0;
+      return shiftTo(wanted);
+    });
+
   return {
     layout,
+    row,
+    lacksSpareRows: computed(() => spareRows.value < SPARE_ROWS),
+    drawSpareRows: () => void (spareRows.value = SPARE_ROWS),
 
     drawn: computed(() => {
       const { rowHeight, height, list, sectionsBetween, cellAt } = layout.value;
-      const from = (row.value - SPARE_ROWS) * rowHeight;
-      const to = (row.value + SPARE_ROWS) * rowHeight + height;
+      const from = (row.value - spareRows.value) * rowHeight;
+      const to = (row.value + 1 + spareRows.value) * rowHeight + height;
       const cells = indexesBetween(layout.value, from, to).map(cellAt);
       drawn = {
         layout: layout.value,
@@ -52,7 +63,13 @@ export default function createGridWindow(firstLayout) {
 
     topSection: computed(() => layout.value.sectionAt(offset.value)),
     isPastFirstHeading: computed(() => offset.value > layout.value.sectionAt(0).top),
-    noteScroll: (to) => void (offset.value = to),
+
+    noteScroll: (to) =>
+      batch(() => {
+        // Less than a point is only the scroll view's echo of a leap.
+        if (Math.abs(to - offset.value) >= 1) spareRows.value = SPARE_ROWS;
+        offset.value = to;
+      }),
 
     // These return the offset that the scroll view has to take, or null when it is there already.
     moveTo,
@@ -63,7 +80,7 @@ export default function createGridWindow(firstLayout) {
       heldId = place.heldId;
       return batch(() => {
         layout.value = next;
-        return moveTo(place.offset);
+        return shiftTo(place.offset);
       });
     },
 

@@ -100,6 +100,20 @@ test("a photo keeps its slot when its neighbour leaves, so its picture is not lo
   );
 });
 
+test("the rows in view are drawn first, and the spare ones at the latest when scrolling begins", () => {
+  const { grid, cells } = scrolled(idsFrom(0, 600), 0);
+  const { rowHeight } = grid.layout.value;
+  const roomBelow = (offset) => Math.max(...cells().map(({ top }) => top)) - offset - FRAME.height;
+
+  for (const offset of [0, 9000]) {
+    grid.moveTo(offset);
+    grid.noteScroll(offset);
+    assert.ok(roomBelow(offset) <= rowHeight);
+    grid.noteScroll(offset + 5);
+    assert.ok(roomBelow(offset) > rowHeight);
+  }
+});
+
 test("opening and jumping read as many ids of 100,000 as of 1,000", () => {
   const [few, many] = [1000, 100_000].map((length) => {
     let reads = 0;

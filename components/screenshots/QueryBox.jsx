@@ -1,0 +1,14 @@
+import { startTransition, useState } from "react";
+import SearchBox from "../common/SearchBox.jsx";
+
+/** Holds what is typed, so that a key redraws only the box at once and the results follow. */
+export default function QueryBox({ label, onQuery }) {
+  const [typed, setTyped] = useState("");
+
+  function onChangeText(text) {
+    setTyped(text);
+    startTransition(() => onQuery(text.trim()));
+  }
+
+  return <SearchBox label={label} value={typed} onChangeText={onChangeText} />;
+}
