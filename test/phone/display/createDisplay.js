@@ -3,7 +3,7 @@ import { act, screen } from "@testing-library/react-native/pure";
 import { DeviceEventEmitter, Dimensions, Keyboard, Linking, Platform } from "react-native";
 import findFaults from "./findFaults.js";
 import layOut from "./layOut.js";
-import { isModal, nameOf, viewOf, within } from "./views.js";
+import { around, isModal, nameOf, viewOf, within } from "./views.js";
 
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const DECODED = { width: 1200, height: 900 };
@@ -80,10 +80,8 @@ export default function createDisplay(report) {
   }
 
   function find(name, isWanted) {
-    const isOnTop = (view) => isModal(view) && view.props.identifier === shownModals.at(-1);
-    const candidates = within(within(root).find(isOnTop) ?? root).filter(({ props }) =>
-      isWanted(props)
-    );
+    const isOnTop = (view) => around(view).find(isModal)?.props.identifier === shownModals.at(-1);
+    const candidates = within(root).filter((view) => isWanted(view.props) && isOnTop(view));
     const names = candidates.map((view) => view.props["aria-label"] ?? nameOf(view));
     const at = names.includes(name)
       ? names.lastIndexOf(name)
