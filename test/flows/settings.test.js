@@ -91,14 +91,15 @@ test("acceptance check 12: with the server down, a restart, and the first reply 
   await pending.waitFor();
   assert.deepEqual(await app.phone(({ storage }) => storage.names()), ["sandiq"]);
 
-  await app.restart();
-  await pending.waitFor();
+  // Before the restart, whose own request could otherwise reach the returning server unseen.
   let noteLoss;
   const replyLost = new Promise((resolve) => (noteLoss = resolve));
   await page.route(`${server.url}/account`, async (route) => {
     await route.fetch().then(noteLoss, () => {});
     await route.abort();
   });
+  await app.restart();
+  await pending.waitFor();
   await server.start();
   await tap("Try now");
   await replyLost;
