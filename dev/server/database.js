@@ -1,6 +1,6 @@
 import pg from "pg";
 
-export const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@127.0.0.1:5432/postgres";
+const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@127.0.0.1:5432/postgres";
 
 // Two creations at the same moment fail on the catalogue's unique index instead.
 const ALREADY_EXISTS = ["42P04", "23505"];

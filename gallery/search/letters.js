@@ -2,7 +2,7 @@
 export const LATIN = 1;
 export const CYRILLIC = 2;
 export const DIGIT = 4;
-export const OTHER_LETTER = 8;
+const OTHER_LETTER = 8;
 export const APOSTROPHE = 16;
 export const HYPHEN = 32;
 export const SIGN = 64;

@@ -8,7 +8,7 @@ import createRecords from "./records.js";
 import createShelf from "./shelf.js";
 
 /** As many as every system deletes with one prompt. */
-export const MOST_PER_MOVE = 2000;
+const MOST_PER_MOVE = 2000;
 
 export default function createVault(context) {
   const { recovered, report } = context;

@@ -8,21 +8,17 @@ export const CHEST_SIDE = 120;
 export const HINGE = [13, 58];
 
 /** The mascot as a group, for use inside a larger drawing. */
-export default function Chest({ mood = "plain", part, transform }) {
-  const isAjar = mood === "open" && !part;
+export default function Chest({ mood = "plain", transform }) {
+  const isAjar = mood === "open";
   return (
     <G transform={transform} strokeLinecap="round" strokeLinejoin="round">
-      {part !== "lid" && (
-        <>
-          {mood === "open" && <Treasures sparkles={isAjar} />}
-          <Body />
-          <Face mood={mood} />
-        </>
-      )}
-      {part !== "body" && <Lid transform={isAjar ? `rotate(-17 ${HINGE.join(" ")})` : undefined} />}
-      {!part && mood === "sleepy" && <Dreams />}
-      {!part && mood === "searching" && <Magnifier />}
-      {!part && mood === "locked" && <Padlock />}
+      {isAjar && <Treasures />}
+      <Body />
+      <Face mood={mood} />
+      <Lid transform={isAjar ? `rotate(-17 ${HINGE.join(" ")})` : undefined} />
+      {mood === "sleepy" && <Dreams />}
+      {mood === "searching" && <Magnifier />}
+      {mood === "locked" && <Padlock />}
     </G>
   );
 }

@@ -24,17 +24,13 @@ function TinyPrint({ transform, sky }) {
   );
 }
 
-export function Treasures({ sparkles }) {
+export function Treasures() {
   return (
     <>
-      {sparkles && (
-        <>
-          <Path d="M16 57l86-29c6 9 7 20 4 29z" fill={paints.brass} opacity={0.35} />
-          <Sparkle x={111} y={37} />
-          <Sparkle x={108} y={11} scale={0.7} fill={colors.rose} />
-          <Sparkle x={114} y={52} scale={0.5} fill={paints.turquoise} />
-        </>
-      )}
+      <Path d="M16 57l86-29c6 9 7 20 4 29z" fill={paints.brass} opacity={0.35} />
+      <Sparkle x={111} y={37} />
+      <Sparkle x={108} y={11} scale={0.7} fill={colors.rose} />
+      <Sparkle x={114} y={52} scale={0.5} fill={paints.turquoise} />
       <TinyPrint transform="translate(68 42) rotate(-12)" sky={colors.peach} />
       <TinyPrint transform="translate(90 37) rotate(10)" sky={paints.sky} />
     </>

@@ -3,14 +3,14 @@ import colors, { paints } from "../../../constants/colors.js";
 import { outline } from "../../common/mascot/outline.js";
 import { Sparkle } from "../../common/mascot/trinkets.jsx";
 import Medallion from "./Medallion.jsx";
-import Print from "./Print.jsx";
+import PaintedPrint from "./PaintedPrint.jsx";
 
 export default function ClearingArt() {
   return (
     <Medallion fill={colors.peach}>
-      <Print subject="hills" transform="translate(-54 -16) rotate(-18) scale(0.92)" />
-      <Print subject="pomegranate" transform="translate(-12 -34) rotate(-5)" />
-      <Print subject="dome" transform="translate(38 -14) rotate(12) scale(1.12)" />
+      <PaintedPrint subject="hills" transform="translate(-54 -16) rotate(-18) scale(0.92)" />
+      <PaintedPrint subject="pomegranate" transform="translate(-12 -34) rotate(-5)" />
+      <PaintedPrint subject="dome" transform="translate(38 -14) rotate(12) scale(1.12)" />
       <Path
         d="M-12 100q-18 2-36-3m8-5l-8 5 6 7M12 100q18 2 36-3m-8-5l8 5-6 7"
         fill="none"

@@ -4,12 +4,12 @@ import Chest from "../../common/mascot/Chest.jsx";
 import { outline } from "../../common/mascot/outline.js";
 import { Sparkle } from "../../common/mascot/trinkets.jsx";
 import Medallion from "./Medallion.jsx";
-import Print from "./Print.jsx";
+import PaintedPrint from "./PaintedPrint.jsx";
 
 export default function KeepingArt() {
   return (
     <Medallion fill={paints.turquoise}>
-      <Print subject="pomegranate" transform="translate(-62 -58) rotate(-16) scale(0.78)" />
+      <PaintedPrint subject="pomegranate" transform="translate(-62 -58) rotate(-16) scale(0.78)" />
       <G transform="translate(56 -70) rotate(13)" {...outline}>
         <Rect x={-52} y={-35} width={104} height={70} rx={7} fill={paints.cream} />
         <Path d="M-50 32l34-32M50 32L16 0M-50-32L0 8l50-40" fill="none" />

@@ -1,6 +1,6 @@
 import firstIndexWhere from "../../../utils/firstIndexWhere.js";
 
-export const COLUMNS = 3;
+const COLUMNS = 3;
 const GAP = 2;
 const BETWEEN = 0.5;
 

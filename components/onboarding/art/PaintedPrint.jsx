@@ -44,7 +44,7 @@ const SUBJECTS = {
 };
 
 /** An instant photo, 116 by 140, about its own centre. */
-export default function Print({ subject, transform }) {
+export default function PaintedPrint({ subject, transform }) {
   return (
     <G transform={transform}>
       <Rect x={-58} y={-70} width={116} height={140} rx={7} fill={colors.card} {...outline} />
