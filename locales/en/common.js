@@ -26,7 +26,7 @@ export default {
     label: "Start afresh",
     title: "Erase what Sandiq has saved?",
     message:
-      "Albums, capsules, read text and your marks will be lost, and photos in the trash return to the library. Your photos and the vault stay.",
+      "Albums, capsules, read text and your marks will be lost, and photos in the trash return to the Library. Your photos and the vault stay.",
     confirm: "Erase"
   },
 

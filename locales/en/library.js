@@ -46,7 +46,7 @@ export default {
     text: "Text",
     textAndCategory: "Text and category",
     unreadable:
-      "This picture can’t be shown. It may be damaged, or in a format this phone can’t open.",
+      "This photo cannot be shown. It may be damaged, or in a format that this phone cannot open.",
     gone: "Photo no longer available.",
     goneWhy: "It may have been deleted or moved. Go back to see the others."
   },

@@ -38,7 +38,7 @@ export default {
   question: {
     title: "Sort screenshots by kind?",
     message:
-      "Their text goes to Sandiq’s server, with every number and mail address hidden. The server keeps none of it, and pictures never leave your phone. Search works either way.",
+      "Their text goes to Sandiq’s server, with all numbers and email addresses hidden. The server keeps none of it, and images never leave your phone. Search works either way.",
     yes: "Sort them",
     no: "No, thanks"
   },
@@ -69,9 +69,9 @@ export default {
     readingAll_one: "{{count}} left, about {{time}}. The screen stays on.",
     readingAll_other: "{{count}} left, about {{time}}. The screen stays on.",
     unread_one:
-      "{{count}} screenshot is not fully read, so search can miss its words. It takes about {{time}}.",
+      "{{count}} screenshot is not fully read, so search can miss its words. Reading takes about {{time}}.",
     unread_other:
-      "{{count}} screenshots are not fully read, so search can miss their words. It takes about {{time}}.",
+      "{{count}} screenshots are not fully read, so search can miss their words. Reading takes about {{time}}.",
     readerDown_one: "Cyrillic cannot be read just now. {{count}} screenshot will be read again.",
     readerDown_other: "Cyrillic cannot be read just now. {{count}} screenshots will be read again.",
     inCloud_one: "{{count}} screenshot is only in the cloud. It will be read on Wi-Fi.",
@@ -88,7 +88,7 @@ export default {
   copy: "Copy",
   copied: "Copied",
   copyDetail: "Copy {{detail}}",
-  kinds: { card: "Card number", phone: "Phone number", link: "Link", mail: "Mail address" },
+  kinds: { card: "Card number", phone: "Phone number", link: "Link", mail: "Email address" },
   open: { phone: "Call {{detail}}", link: "Open {{detail}}", mail: "Write to {{detail}}" },
 
   asScreenshot: { label: "Treat as screenshot", done: "Added to Screenshots" },

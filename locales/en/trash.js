@@ -8,7 +8,7 @@ export default {
   deleteNow: "Delete now",
   emptyAll: "Empty trash",
   hint: "Tap a photo to see it or restore it.",
-  space: "They are still on the phone. Space returns only when you delete them for good.",
+  space: "Photos here are still on the phone. Space returns only when you delete them forever.",
   daysLeft_one: "{{count}} day left",
   daysLeft_other: "{{count}} days left",
   empty: {
@@ -16,14 +16,14 @@ export default {
     message: "Photos that you delete wait here for {{days}} days, in case you change your mind."
   },
   question: {
-    title_one: "Delete {{count}} photo for good?",
-    title_other: "Delete {{count}} photos for good?",
+    title_one: "Delete {{count}} photo forever?",
+    title_other: "Delete {{count}} photos forever?",
     message: "This frees space on the phone, and cannot be undone.",
     due: "The {{days}} days in the trash are up. This cannot be undone."
   },
   outcome: {
-    deleted_one: "{{count}} photo deleted for good.",
-    deleted_other: "{{count}} photos deleted for good.",
+    deleted_one: "{{count}} photo deleted forever.",
+    deleted_other: "{{count}} photos deleted forever.",
     recentlyDeleted: "To get the space back now, clear Recently Deleted in the Photos app.",
     kept_one: "{{count}} photo was not deleted, and stays in the trash.",
     kept_other: "{{count}} photos were not deleted, and stay in the trash.",

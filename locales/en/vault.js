@@ -53,7 +53,7 @@ export default {
     copy: "Copy",
     keep: "I have written it down",
     kept: "Your recovery code is ready",
-    missing: "With no recovery code, a forgotten PIN costs you these photos.",
+    missing: "Without a recovery code, you lose these photos if you forget your PIN.",
     get: "Get a code",
     none: "Not made yet",
     renew: "Make a new one"

@@ -1,8 +1,8 @@
 export default {
   quickWins: "С чего начать",
   byMonth: "По месяцам",
-  offers: { largest: "Самые тяжёлые фото", screenshots: "Скриншоты старше трёх месяцев" },
-  piles: { largest: "Самые тяжёлые фото", screenshots: "Старые скриншоты" },
+  offers: { largest: "Самые большие фото", screenshots: "Скриншоты старше трёх месяцев" },
+  piles: { largest: "Самые большие фото", screenshots: "Старые скриншоты" },
   toReview: "Не разобрано: {{count}}",
   reviewed: "Всё разобрано",
   nothingToReview: "Разбирать нечего",

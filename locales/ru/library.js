@@ -4,7 +4,7 @@ export default {
   albums: "Альбомы",
   moreActions: "Другие действия",
   empty: {
-    title: "Фотографий пока нет",
+    title: "Фото пока нет",
     message: "Сделайте фото или скриншот — они появятся здесь.",
     limited: "Выберите фото для Sandiq — они появятся здесь."
   },
@@ -20,20 +20,20 @@ export default {
     jump: "Перейти к месяцу",
     jumpFrom: "{{month}}. Перейти к другому месяцу",
     year: "Год",
-    withCount_one: "{{month}}, {{count}} фотография",
-    withCount_few: "{{month}}, {{count}} фотографии",
-    withCount_many: "{{month}}, {{count}} фотографий",
-    withCount_other: "{{month}}, {{count}} фотографии",
-    select_one: "{{month}} целиком, {{count}} фотография",
-    select_few: "{{month}} целиком, {{count}} фотографии",
-    select_many: "{{month}} целиком, {{count}} фотографий",
-    select_other: "{{month}} целиком, {{count}} фотографии"
+    withCount_one: "{{month}}, {{count}} фото",
+    withCount_few: "{{month}}, {{count}} фото",
+    withCount_many: "{{month}}, {{count}} фото",
+    withCount_other: "{{month}}, {{count}} фото",
+    select_one: "{{month}} целиком, {{count}} фото",
+    select_few: "{{month}} целиком, {{count}} фото",
+    select_many: "{{month}} целиком, {{count}} фото",
+    select_other: "{{month}} целиком, {{count}} фото"
   },
   selection: {
     start: "Выбрать",
     cancel: "Отменить выбор",
     all: "Выбрать все",
-    clear: "Снять все",
+    clear: "Снять выбор",
     none: "Выберите фото",
     count: "Выбрано: {{count}}",
     countOf: "Выбрано: {{count}} из {{limit, number}}",

@@ -6,7 +6,7 @@ export default {
   rename: "Nomini oʻzgartirish",
   options: "Albom amallari",
   none: {
-    title: "Hali albom yoʻq",
+    title: "Hozircha albom yoʻq",
     message: "Sayohat, toʻy yoki butun bir yilni varaqlab koʻriladigan albomga jamlang."
   },
   empty: {
@@ -31,17 +31,17 @@ export default {
     action: "Albomga qoʻshish",
     photos: "Surat qoʻshish",
     confirm: "Qoʻshish",
-    done: "“{{name}}” albomiga {{count}} ta surat qoʻshildi",
-    already: "“{{name}}” albomida allaqachon bor"
+    done: "«{{name}}» albomiga {{count}} ta surat qoʻshildi",
+    already: "«{{name}}» albomida allaqachon bor"
   },
   remove: {
-    action: "Albomdan olish",
-    done: "{{count}} ta surat albomdan olindi, lekin Galereyada qoldi."
+    action: "Albomdan chiqarish",
+    done: "{{count}} ta surat albomdan chiqarildi, lekin galereyada qoldi."
   },
   delete: {
     action: "Albomni oʻchirish",
-    title: "“{{name}}” albomi oʻchirilsinmi?",
-    message: "Albom va undagi izohlar oʻchadi. Suratlar Galereyada qoladi.",
+    title: "«{{name}}» albomi oʻchirilsinmi?",
+    message: "Albom va undagi izohlar oʻchadi. Suratlar galereyada qoladi.",
     done: "Albom oʻchirildi"
   },
   cover: {
@@ -53,7 +53,7 @@ export default {
   },
   cloths: {
     pomegranate: "Anor",
-    indigo: "Nil",
+    indigo: "Nilrang",
     saffron: "Zaʼfaron",
     turquoise: "Feruza",
     rose: "Atirgul",
@@ -68,9 +68,9 @@ export default {
     toEnd: "Albom oxiriga",
     earlier: "Oldingi sahifalarni koʻrsatish",
     byDate: "Sana boʻyicha",
-    byDateTitle: "Suratlar sana boʻyicha terilsinmi?",
+    byDateTitle: "Suratlar sana boʻyicha tartiblansinmi?",
     byDateMessage: "Eng eskisi birinchi turadi. Hozirgi tartib saqlanmaydi.",
-    byDateConfirm: "Terish"
+    byDateConfirm: "Tartiblash"
   },
   share: { action: "Ulashish", preparing: "{{count}} ta surat tayyorlanmoqda…" },
   errors: {

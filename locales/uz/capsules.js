@@ -18,7 +18,7 @@ export default {
   note: {
     label: "Kelajakdagi oʻzingizga xat",
     hint: "Yozmasangiz ham boʻladi.",
-    placeholder: "Bugundan nimani eslab qolmoqchisiz?"
+    placeholder: "Bugungi kundan nimani eslab qolmoqchisiz?"
   },
   delay: {
     question: "Qachon ochilsin?",
@@ -26,24 +26,24 @@ export default {
     month: "1 oy",
     year: "1 yil",
     promise:
-      "Uni muddatidan oldin ochib boʻlmaydi. Suratlar Galereyada qoladi, vaqti kelganda esa Sandiq eslatishi mumkin."
+      "Uni muddatidan oldin ochib boʻlmaydi. Suratlar galereyada qoladi, vaqti kelganda esa Sandiq eslatishi mumkin."
   },
   seal: "Kapsulani muhrlash",
   sealed: "Kapsula muhrlandi",
   stillSealed: "Hali vaqti kelmadi",
   remindersOff:
-    "Bildirishnomalar oʻchirilgan. Vaqti kelganda «Kapsulalar» boʻlimida belgi paydo boʻladi.",
+    "Bildirishnomalar oʻchiq. Vaqti kelganda «Kapsulalar» boʻlimida belgi paydo boʻladi.",
   turnOn: "Yoqish",
   discard: {
     title: "Kapsuladan voz kechasizmi?",
-    message: "U hali muhrlanmagan. Suratlar tanlovi va xatingiz saqlanmaydi.",
+    message: "U hali muhrlanmagan. Tanlovingiz va xatingiz saqlanmaydi.",
     confirm: "Voz kechish",
     cancel: "Qolish"
   },
   remove: {
     action: "Kapsulani oʻchirish",
     title: "Bu kapsula oʻchirilsinmi?",
-    message: "Undagi xatni qaytarib boʻlmaydi. Suratlar Galereyada qoladi.",
+    message: "Undagi xatni qaytarib boʻlmaydi. Suratlar galereyada qoladi.",
     done: "Kapsula oʻchirildi"
   },
   reveal: {

@@ -1,7 +1,7 @@
 export default {
   quickWins: "Shulardan boshlang",
   byMonth: "Oylar boʻyicha",
-  offers: { largest: "Eng katta suratlar", screenshots: "3 oydan eski skrinshotlar" },
+  offers: { largest: "Eng katta suratlar", screenshots: "3 oydan oshgan skrinshotlar" },
   piles: { largest: "Eng katta suratlar", screenshots: "Eski skrinshotlar" },
   toReview: "{{count}} tasi koʻrilmagan",
   reviewed: "Koʻrib chiqilgan",

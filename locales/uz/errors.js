@@ -1,11 +1,11 @@
 export default {
   unknown: "Amal bajarilmadi. Qayta urinib koʻring.",
-  damaged: "Bu fayl shikastlangan, uni ochib boʻlmaydi.",
+  damaged: "Bu fayl buzilgan, uni ochib boʻlmaydi.",
   declined: "Bekor qilganingiz uchun amal bajarilmadi.",
   disk_full: "Telefonda joy qolmadi. Biroz joy boʻshatib, qayta urinib koʻring.",
   file_unreadable: "Faylni oʻqib boʻlmadi. Qayta urinib koʻring.",
   newer_format: "Maʼlumotlar Sandiqning yangiroq versiyasida saqlangan. Ilovani yangilang.",
-  no_access: "Sandiqda suratlarga ruxsat yoʻq. Telefon sozlamalarida ruxsat bering.",
+  no_access: "Sandiq suratlaringizni koʻra olmaydi. Telefon sozlamalarida ruxsat bering.",
   phone_failed: "Telefon buni bajara olmadi. Qayta urinib koʻring.",
   photo_unreadable: "Bu suratni oʻqib boʻlmadi.",
   rate_limited: "Soʻrovlar koʻpayib ketdi. Biroz kutib, qayta urinib koʻring.",

@@ -45,7 +45,7 @@ export default {
     hideDetails: "Tafsilotlarni yashirish",
     text: "Matn",
     textAndCategory: "Matn va toifa",
-    unreadable: "Suratni koʻrsatib boʻlmadi. Fayl buzilgan yoki telefon bu formatni ocholmaydi.",
+    unreadable: "Suratni koʻrsatib boʻlmadi. Fayl buzilgan yoki telefon bu formatni ocha olmaydi.",
     gone: "Surat endi mavjud emas.",
     goneWhy:
       "U oʻchirilgan yoki koʻchirilgan boʻlishi mumkin. Boshqa suratlar uchun orqaga qayting."

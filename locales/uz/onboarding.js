@@ -1,6 +1,6 @@
 export default {
   welcome: {
-    skip: "Oʻtkazish",
+    skip: "Oʻtkazib yuborish",
     start: "Boshlash",
     find: {
       title: "Skrinshotni oson toping",
@@ -15,13 +15,13 @@ export default {
     keep: {
       title: "Aziz damlarni asrang",
       message:
-        "Xotiralarni kapsulaga muhrlang, shaxsiy suratlarni seyfga yashiring. Birorta surat telefondan chiqmaydi."
+        "Xotiralarni kapsulaga muhrlang, shaxsiy suratlarni seyfga yashiring. Birorta ham surat telefondan chiqmaydi."
     }
   },
   signIn: {
     title: "Sandiqqa xush kelibsiz",
     message:
-      "Telefon raqami yoki pochta orqali kiring. Kod yuboramiz, parol eslab yurish shart emas.",
+      "Telefon raqami yoki pochta orqali kiring. Kod yuboramiz, parolni eslab qolish shart emas.",
     start: "Kirish",
     resume: "Kirishni davom ettirish",
     dismissed: "Kirish sahifasi yopildi. Kod kelgan boʻlsa, uni hali ham kiritishingiz mumkin."

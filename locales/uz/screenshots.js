@@ -1,8 +1,8 @@
 export default {
   search: "Istalgan soʻz bilan qidiring",
   category: "Toifa",
-  change: "Almashtirish",
-  changeCategory: "Toifani almashtirish",
+  change: "Oʻzgartirish",
+  changeCategory: "Toifani oʻzgartirish",
   movedTo: "«{{category}}» toifasiga oʻtkazildi",
   signIn: "Kirish",
   categories: {
@@ -20,7 +20,7 @@ export default {
 
   empty: {
     none: {
-      title: "Hozircha skrinshot yoʻq.",
+      title: "Hozircha skrinshot yoʻq",
       message: "Skrinshot oling, keyin uni ichidagi istalgan soʻz bilan topasiz."
     },
     noMatch: {
@@ -33,7 +33,7 @@ export default {
     },
     noneHere: {
       title: "Bu toifa hozircha boʻsh",
-      message: "Skrinshotlar saralangach yoki toifasini oʻzingiz tanlagach shu yerda chiqadi."
+      message: "Skrinshotlar saralangach yoki toifasini oʻzingiz tanlagach, shu yerda chiqadi."
     },
     nonePending: { title: "Hammasi saralangan", message: "Har bir skrinshot oʻz toifasida." }
   },
@@ -41,18 +41,23 @@ export default {
   question: {
     title: "Skrinshotlar saralansinmi?",
     message:
-      "Ularning matni Sandiq serveriga yuboriladi, barcha raqamlar va pochta manzillari yashiriladi. Server matnni saqlamaydi, suratlar esa telefoningizdan chiqmaydi. Qidiruv baribir ishlayveradi.",
+      "Toifani aniqlash uchun ularning matni Sandiq serveriga yuboriladi, barcha raqamlar va pochta manzillari yashiriladi. Server matnni saqlamaydi, suratlar esa telefoningizdan chiqmaydi. Qidiruv baribir ishlayveradi.",
     yes: "Saralash",
     no: "Kerak emas"
   },
-  off: { message: "Saralash oʻchirilgan.", turnOn: "Yoqish" },
+  off: { message: "Saralash oʻchiq.", turnOn: "Yoqish" },
   paused: {
-    offline_one: "Saralash toʻxtab turibdi — {{count}} ta skrinshot uchun internetga ulaning",
-    offline_other: "Saralash toʻxtab turibdi — {{count}} ta skrinshot uchun internetga ulaning",
-    wifi_one: "Saralash toʻxtab turibdi — {{count}} ta skrinshot uchun Wi-Fi tarmogʻiga ulaning",
-    wifi_other: "Saralash toʻxtab turibdi — {{count}} ta skrinshot uchun Wi-Fi tarmogʻiga ulaning",
-    signIn_one: "Saralash toʻxtab turibdi — {{count}} ta skrinshot uchun hisobga kiring",
-    signIn_other: "Saralash toʻxtab turibdi — {{count}} ta skrinshot uchun hisobga kiring"
+    offline_one:
+      "Saralash toʻxtab turibdi — {{count}} ta skrinshotni saralash uchun internetga ulaning",
+    offline_other:
+      "Saralash toʻxtab turibdi — {{count}} ta skrinshotni saralash uchun internetga ulaning",
+    wifi_one:
+      "Saralash toʻxtab turibdi — {{count}} ta skrinshotni saralash uchun Wi-Fi tarmogʻiga ulaning",
+    wifi_other:
+      "Saralash toʻxtab turibdi — {{count}} ta skrinshotni saralash uchun Wi-Fi tarmogʻiga ulaning",
+    signIn_one: "Saralash toʻxtab turibdi — {{count}} ta skrinshotni saralash uchun hisobga kiring",
+    signIn_other:
+      "Saralash toʻxtab turibdi — {{count}} ta skrinshotni saralash uchun hisobga kiring"
   },
   retry: {
     all: "Qayta urinish",

@@ -8,7 +8,7 @@ export default {
   account: {
     title: "Hisob",
     since: "{{date}}da ochilgan",
-    expired: "Seans tugagan",
+    expired: "Seans tugadi",
     signInAgain: "Qaytadan kirish",
     signOut: "Chiqish",
     signOutQuestion: "Hisobdan chiqasizmi?",
@@ -33,11 +33,11 @@ export default {
   privacy: {
     title: "Maxfiylik",
     promise: "Suratlaringiz telefonda qoladi",
-    exception: "Surat faqat oʻzingiz ulashsangizgina tashqariga chiqadi.",
+    exception: "Surat faqat oʻzingiz ulashganingizda telefondan chiqadi.",
     text: {
       title: "Faqat matn yuboriladi",
       message:
-        "Saralash yoqilgan boʻlsa, turkumni aniqlash uchun skrinshotdagi soʻzlar serverimizga yuboriladi. Raqamlar va pochta manzillari oldindan yashiriladi, ismlar esa yashirilmaydi. Server matnni saqlamaydi va qayd etmaydi."
+        "Saralash yoqilgan boʻlsa, toifani aniqlash uchun skrinshotdagi soʻzlar serverimizga yuboriladi. Raqamlar va pochta manzillari oldindan yashiriladi, ismlar esa yashirilmaydi. Server matnni saqlamaydi va qayd etmaydi."
     },
     account: {
       title: "Serverda nima saqlanadi",
@@ -109,12 +109,12 @@ export default {
         pending: {
           question: "Nega skrinshot hali saralanmagan?",
           answer:
-            "U hali oʻqilmagan, saralash oʻchiq yoki Sandiq internet yoxud Wi-Fi kutmoqda. Ish oʻzi davom etadi."
+            "U hali oʻqilmagan yoki saralash oʻchiq. Sandiq internet yoki Wi-Fi ulanishini kutayotgan boʻlishi ham mumkin. Ish oʻzi davom etadi."
         },
         category: {
-          question: "Turkum notoʻgʻri boʻlsa-chi?",
+          question: "Toifa notoʻgʻri boʻlsa-chi?",
           answer:
-            "Skrinshotni ochib, boshqasini tanlang. Siz tanlagan turkumni Sandiq hech qachon oʻzgartirmaydi."
+            "Skrinshotni ochib, boshqasini tanlang. Siz tanlagan toifani Sandiq hech qachon oʻzgartirmaydi."
         }
       },
       cleanup: {
@@ -126,7 +126,7 @@ export default {
         space: {
           question: "Nega joy boʻshamadi?",
           answer:
-            "Savatdagi suratlar hali telefonda turibdi, savatni boʻshating. iPhone ularni oʻz galereyasining yaqinda oʻchirilganlar boʻlimida yana 30 kun saqlaydi."
+            "Savatdagi suratlar hali telefonda turibdi, savatni boʻshating. iPhone ularni Photos ilovasining «Recently Deleted» (yaqinda oʻchirilganlar) albomida yana 30 kun saqlaydi."
         }
       },
       capsules: {
@@ -145,12 +145,12 @@ export default {
         newPhone: {
           question: "Seyf yangi telefonga koʻchadimi?",
           answer:
-            "Yoʻq. U faqat shu telefonda turadi va zaxira nusxaga tushmaydi. Telefonni almashtirish yoki Sandiqni oʻchirishdan oldin suratlarni galereyaga qaytaring."
+            "Yoʻq. U faqat shu telefonda turadi va zaxira nusxaga tushmaydi. Telefonni almashtirish yoki Sandiq ilovasini oʻchirib tashlashdan oldin suratlarni galereyaga qaytaring."
         },
         copies: {
           question: "Yashirilgan surat boshqa joyda qolishi mumkinmi?",
           answer:
-            "Sandiq asl nusxani telefon galereyasidan oʻchiradi. Yaqinda oʻchirilganlar boʻlimida yoki bulutda nusxasi qolishi mumkin, uni oʻsha yerdan ham oʻchiring."
+            "Sandiq suratning aslini telefon galereyasidan oʻchiradi. «Recently Deleted» albomida yoki bulutda nusxasi qolishi mumkin, uni oʻsha yerdan ham oʻchiring."
         }
       }
     }

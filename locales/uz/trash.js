@@ -8,11 +8,11 @@ export default {
   deleteNow: "Hozir oʻchirish",
   emptyAll: "Savatni boʻshatish",
   hint: "Koʻrish yoki tiklash uchun suratni bosing.",
-  space: "Ular hali telefonda turibdi. Butunlay oʻchirsangizgina joy boʻshaydi.",
+  space: "Savatdagi suratlar hali telefonda turibdi. Butunlay oʻchirsangizgina joy boʻshaydi.",
   daysLeft_one: "{{count}} kun qoldi",
   daysLeft_other: "{{count}} kun qoldi",
   empty: {
-    title: "Savat boʻsh.",
+    title: "Savat boʻsh",
     message: "Oʻchirilgan suratlar bu yerda {{days}} kun turadi: fikringiz oʻzgarsa, tiklab olasiz."
   },
   question: {
@@ -25,7 +25,7 @@ export default {
     deleted_one: "{{count}} ta surat butunlay oʻchirildi.",
     deleted_other: "{{count}} ta surat butunlay oʻchirildi.",
     recentlyDeleted:
-      "Joy darhol boʻshashi uchun iPhone galereyasida yaqinda oʻchirilganlarni ham tozalang.",
+      "Joy darhol boʻshashi uchun Photos ilovasidagi «Recently Deleted» albomini ham tozalang.",
     kept_one: "{{count}} ta surat oʻchirilmadi va savatda qoldi.",
     kept_other: "{{count}} ta surat oʻchirilmadi va savatda qoldi.",
     changed_one: "{{count}} ta surat savatdaligida oʻzgargani uchun telefonda qoldirildi.",

@@ -28,7 +28,7 @@ export default {
     submit: "PIN-kodni tasdiqlash",
     barred: "Xato urinishlar koʻp boʻldi",
     wait: "Sandiqni yopmasdan {{time}} kuting.",
-    change: "PIN-kodni almashtirish",
+    change: "PIN-kodni oʻzgartirish",
     changed: "Yangi PIN-kod saqlandi",
     current: "Joriy PIN",
     new: "Yangi PIN"
@@ -50,7 +50,7 @@ export default {
     message:
       "PIN-kodni unutsangiz, seyfni faqat shu kod ochadi. Uni yozib oling va telefondan alohida saqlang.",
     replaces: "Tasdiqlaganingizdan keyin avvalgi kod ishlamaydi.",
-    copy: "Nusxa olish",
+    copy: "Nusxalash",
     keep: "Yozib oldim",
     kept: "Tiklash kodi tayyor",
     missing: "Tiklash kodi boʻlmasa, PIN-kodni unutganda bu suratlardan ayrilasiz.",
@@ -61,16 +61,16 @@ export default {
 
   forgot: {
     link: "PIN-kodni unutdingizmi?",
-    title: "Kirishni tiklash",
+    title: "Seyfga kirishni tiklash",
     message: "Yozib olgan tiklash kodingizni kiriting, soʻng yangi PIN-kod oʻrnating.",
-    hint: "{{length}} ta raqam. Boʻsh joylar muhim emas.",
+    hint: "{{length}} ta raqam. Boʻshliqlar hisobga olinmaydi.",
     noCode: "Menda kod yoʻq"
   },
 
   erase: {
     title: "PIN-kod ham, tiklash kodi ham yoʻqmi?",
     message:
-      "Unda bu seyfni hech kim, hatto Sandiq ham ocholmaydi. Ortga qaytib yana urinishingiz yoki uni oʻchirib, yangisini yaratishingiz mumkin.",
+      "Unda bu seyfni hech kim, hatto Sandiq ham ocha olmaydi. Ortga qaytib yana urinishingiz yoki uni oʻchirib, yangisini yaratishingiz mumkin.",
     hint: "Undagi barcha suratlar butunlay yoʻqoladi. Buni ortga qaytarib boʻlmaydi.",
     confirm: "Seyfni oʻchirish",
     done: "Seyf oʻchirildi"
@@ -101,11 +101,11 @@ export default {
     confirm: "Oʻtkazish",
     warningTitle: "Seyf faqat shu telefonda saqlanadi",
     warning:
-      "Undagi suratlar zaxira nusxaga kirmaydi. Sandiqni oʻchirsangiz yoki maʼlumotlarini tozalasangiz, ular yoʻqoladi, yangi telefonga ham oʻtmaydi. Bundan oldin ularni galereyaga qaytaring.",
+      "Undagi suratlar zaxira nusxaga kirmaydi. Sandiq ilovasini oʻchirib tashlasangiz yoki maʼlumotlarini tozalasangiz, ular yoʻqoladi, yangi telefonga ham oʻtmaydi. Bundan oldin ularni galereyaga qaytaring.",
     question_one: "{{count}} ta surat seyfga oʻtkazilsinmi?",
     question_other: "{{count}} ta surat seyfga oʻtkazilsinmi?",
-    deletesOriginals: "Har bir suratning asli nusxasi tekshirilgach telefondan oʻchiriladi.",
-    liveTitle: "Live Photos harakatsiz qoladi",
+    deletesOriginals: "Har bir suratning nusxasi tekshirilgach, asli telefondan oʻchiriladi.",
+    liveTitle: "Jonli suratlar harakatsiz qoladi",
     live_one: "{{count}} ta jonli surat tanlandi. Seyfda faqat harakatsiz kadr saqlanadi.",
     live_other: "{{count}} ta jonli surat tanlandi. Seyfda faqat harakatsiz kadrlar saqlanadi.",
     dropMotion: "Harakatsiz oʻtkazish",
@@ -184,7 +184,7 @@ export default {
 
   stranded: {
     intact: "Seyf alohida saqlanadi va PIN-kod bilan ochilaveradi.",
-    message: "Bu telefonda suratli seyf bor. Uni hisobga kirmasdan ham ochish mumkin.",
+    message: "Bu telefondagi seyfda suratlar bor. Uni hisobga kirmasdan ham ochish mumkin.",
     open: "Seyfni ochish",
     which: "Qaysi seyf ochilsin?",
     numbered: "{{number}}-seyf"

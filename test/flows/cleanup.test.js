@@ -222,7 +222,7 @@ test("acceptance check 6: where the system has no prompt, Sandiq asks", async (t
   await tap("Select");
   await app.page.getByRole("checkbox").first().click();
   await tap("Delete now");
-  await seesExactly("Delete 1 photo for good?");
+  await seesExactly("Delete 1 photo forever?");
   assert.equal(await photoCount(), 3);
   await tap("Delete");
   await seesExactly("2 photos · 2\u00A0MB");

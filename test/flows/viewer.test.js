@@ -115,7 +115,7 @@ test("F4: 23:30 on 31 December in Los Angeles; bad files show placeholders", asy
 
   await button("Photo, 31 December 2025, 23:30").first().click();
   await heading("31 December 2025").waitFor();
-  await page.getByText("This picture can’t be shown.").first().waitFor();
+  await page.getByText("This photo cannot be shown.").first().waitFor();
 });
 
 test("each format shows upright, or as a placeholder", needsSharedData, async (t) => {
