@@ -16,6 +16,7 @@ import GlyphButton from "../common/GlyphButton.jsx";
 import Page from "../common/Page.jsx";
 import TitleBar from "../common/TitleBar.jsx";
 import PhotoGrid from "../photo/PhotoGrid.jsx";
+import SelectButton from "../photo/SelectButton.jsx";
 import SelectionFooter from "../photo/SelectionFooter.jsx";
 import usePhotoActions from "../photo/usePhotoActions.js";
 import Book from "./book/Book.jsx";
@@ -60,15 +61,8 @@ export default function AlbumScreen({ album }) {
   };
   const buttons = (
     <View style={styles.buttons}>
-      {isGrid && hasPhotos && (
-        <GlyphButton
-          icon="check-circle-outline"
-          label={t("library:selection.start")}
-          disabled={selection.isActive}
-          onPress={selection.start}
-        />
-      )}
-      <GlyphButton icon="dots-horizontal" label={t("options")} onPress={menu.open} />
+      {isGrid && hasPhotos && <SelectButton Face={GlyphButton} selection={selection} />}
+      <GlyphButton icon="dots-vertical" label={t("options")} onPress={menu.open} />
     </View>
   );
   const footer = (

@@ -11,6 +11,7 @@ export default function useShareAction() {
     key: "share",
     icon: "share-variant-outline",
     label: t("share.action"),
+    hasShortcut: true,
     async run(ids) {
       if (ids.length > 1) toasts.show(t("share.preparing", { count: ids.length }));
       const isShared = await albums.share(ids);

@@ -1,5 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
-import { useRouter } from "expo-router";
+import { useRouter, useScrollToTop } from "expo-router";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { space } from "../../constants/layout.js";
@@ -25,6 +26,8 @@ export default function CleanupScreen() {
   const { library } = useCollection();
   const isLoaded = useCleanupInFront();
   const { months } = useLiveInFront(library.photos);
+  const scroller = useRef(null);
+  useScrollToTop(scroller);
 
   const band = (
     <HeaderBand>
@@ -39,6 +42,7 @@ export default function CleanupScreen() {
         {isLoaded && months.length === 0 && <NoPhotos />}
         {isLoaded && months.length > 0 && (
           <FlashList
+            ref={scroller}
             data={months}
             keyExtractor={keyOf}
             renderItem={drawMonth}

@@ -16,7 +16,7 @@ export default function QuickWins() {
   const { t } = useTranslation("cleanup");
   return (
     <View style={styles.block}>
-      <Text role="heading" variant="hand" color="secondText" style={styles.heading}>
+      <Text role="heading" variant="hand" style={styles.heading}>
         {t("quickWins")}
       </Text>
       <Section>
@@ -24,7 +24,7 @@ export default function QuickWins() {
         <View style={styles.line} />
         <QuickWin pileKey={OLD_SCREENSHOTS} icon="cellphone-screenshot" />
       </Section>
-      <Text role="heading" variant="hand" color="secondText" style={styles.heading}>
+      <Text role="heading" variant="hand" style={styles.heading}>
         {t("byMonth")}
       </Text>
     </View>
@@ -52,6 +52,6 @@ function QuickWin({ pileKey, icon }) {
 
 const styles = StyleSheet.create({
   block: { gap: space.s, paddingHorizontal: space.list, paddingTop: space.s },
-  heading: { marginTop: space.s, marginLeft: space.xs },
+  heading: { marginTop: space.s },
   line: { height: 1, marginHorizontal: space.l, backgroundColor: colors.line }
 });

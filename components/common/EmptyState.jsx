@@ -5,7 +5,11 @@ import MascotMessage from "./MascotMessage.jsx";
 /** A `MascotMessage` in the middle of the room that is left, scrolling when that is too little. */
 export default function EmptyState(props) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.room}>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.room}
+    >
       <MascotMessage {...props} />
     </ScrollView>
   );

@@ -40,12 +40,7 @@ export default function LibraryScreen() {
           style={styles.button}
         />
         {list.length > 0 && (
-          <SelectButton
-            onBand
-            icon={selection.isActive ? "close" : "check-circle-outline"}
-            selection={selection}
-            style={styles.button}
-          />
+          <SelectButton Face={BandButton} selection={selection} style={styles.button} />
         )}
       </View>
     </HeaderBand>

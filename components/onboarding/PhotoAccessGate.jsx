@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { space } from "../../constants/layout.js";
-import Banner from "../common/Banner.jsx";
 import Card from "../common/Card.jsx";
 import MascotMessage from "../common/MascotMessage.jsx";
+import LimitedAccessNotice from "./LimitedAccessNotice.jsx";
 import usePhotoAccess from "./usePhotoAccess.js";
 
 /** A body that needs the photos. With `showsLimited` it also says when only some are shared. */
@@ -28,14 +28,7 @@ export default function PhotoAccessGate({ showsLimited, children }) {
 
   return (
     <>
-      {showsLimited && access === "limited" && (
-        <Banner
-          inset
-          icon="image-lock-outline"
-          message={t("limited.message")}
-          action={{ label: t("limited.pickMore"), onPress: pickMore }}
-        />
-      )}
+      {showsLimited && access === "limited" && <LimitedAccessNotice onPickMore={pickMore} />}
       {children}
     </>
   );

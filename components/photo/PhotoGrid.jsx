@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useCollection } from "../../contexts/CollectionContext.js";
+import EmptyList from "../common/EmptyList.jsx";
 import GridScroller from "./grid/GridScroller.jsx";
 import layOutGrid from "./grid/layOutGrid.js";
 import { HEADING_HEIGHT } from "./grid/MonthHeading.jsx";
@@ -60,10 +61,7 @@ export default function PhotoGrid({
           )}
         </GridScroller>
       ) : (
-        <>
-          {header}
-          {empty}
-        </>
+        <EmptyList header={header}>{empty}</EmptyList>
       )}
     </View>
   );

@@ -1,17 +1,16 @@
 import { useTranslation } from "react-i18next";
 import Button from "../common/Button.jsx";
-import BandButton from "./BandButton.jsx";
 
-/** Begins or ends selecting without a long press: in a title bar, or with `onBand` in the band. */
-export default function SelectButton({ selection, onBand, ...rest }) {
+/** Begins or ends selecting without a long press. It is a text button, unless given a `Face`. */
+export default function SelectButton({ selection, Face, ...rest }) {
   const { t } = useTranslation("library");
-  const { isActive } = selection;
-  const label = t(isActive ? "common:cancel" : "selection.start");
-  const onPress = isActive ? selection.finish : selection.start;
+  const { icon, ...button } = selection.isActive
+    ? { icon: "close", label: t("common:cancel"), onPress: selection.finish }
+    : { icon: "check-circle-outline", label: t("selection.start"), onPress: selection.start };
 
-  return onBand ? (
-    <BandButton label={label} onPress={onPress} {...rest} />
+  return Face ? (
+    <Face icon={icon} {...button} {...rest} />
   ) : (
-    <Button kind="text" label={label} onPress={onPress} {...rest} />
+    <Button kind="text" {...button} {...rest} />
   );
 }

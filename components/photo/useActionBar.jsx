@@ -8,7 +8,10 @@ import GlyphButton from "../common/GlyphButton.jsx";
 const FOOTER_ROOM = 4;
 const applies = (action, getIds) => action.appliesTo?.(getIds()) ?? true;
 
-/** Buttons for the first four actions, a menu button for the rest, and the actions' own elements. */
+/**
+ * Buttons for the first four actions, a menu button for the rest, icons for those that have a
+ * shortcut, and the actions' own elements.
+ */
 export default function useActionBar(actions, { getIds, isEmpty, color, onDone }) {
   const { t } = useTranslation("library");
   const choose = useChoose();
@@ -31,20 +34,23 @@ export default function useActionBar(actions, { getIds, isEmpty, color, onDone }
     if (action) run(action, ids);
   }
 
+  const draw = (Face, action) => (
+    <Face
+      key={action.key}
+      icon={action.icon}
+      label={action.label}
+      color={color}
+      disabled={isOff || !applies(action, getIds)}
+      onPress={() => run(action, getIds())}
+    />
+  );
+
   return {
     isRunning,
-    buttons: actions
-      .slice(0, FOOTER_ROOM)
-      .map((action) => (
-        <FooterAction
-          key={action.key}
-          icon={action.icon}
-          label={action.label}
-          color={color}
-          disabled={isOff || !applies(action, getIds)}
-          onPress={() => run(action, getIds())}
-        />
-      )),
+    buttons: actions.slice(0, FOOTER_ROOM).map((action) => draw(FooterAction, action)),
+    shortcuts: others
+      .filter((action) => action.hasShortcut)
+      .map((action) => draw(GlyphButton, action)),
     menuButton: others.length > 0 && (
       <GlyphButton
         icon="dots-vertical"

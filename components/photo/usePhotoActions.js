@@ -8,7 +8,8 @@ import useMoveToVaultAction from "../vault/useMoveToVaultAction.js";
 /**
  * What can be done with library photos, in any selection and in the Viewer. An action is
  * `{ key, icon, label, run(ids) }`, where `run` resolves true once it is done. It may add
- * `appliesTo(ids)`, and an `element` that stays mounted with the screen.
+ * `appliesTo(ids)`, an `element` that stays mounted with the screen, and `hasShortcut` for an icon
+ * at the top of the Viewer.
  */
 export default function usePhotoActions() {
   return [

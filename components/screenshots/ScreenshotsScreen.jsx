@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import useAndroidBack from "../../contexts/useAndroidBack.js";
 import useOpenViewer from "../../contexts/useOpenViewer.js";
 import useSelection from "../../contexts/useSelection.js";
 import GlyphButton from "../common/GlyphButton.jsx";
@@ -7,6 +8,7 @@ import HeaderBand from "../common/HeaderBand.jsx";
 import Page from "../common/Page.jsx";
 import PhotoAccessGate from "../onboarding/PhotoAccessGate.jsx";
 import PhotoGrid from "../photo/PhotoGrid.jsx";
+import SelectButton from "../photo/SelectButton.jsx";
 import SelectionFooter from "../photo/SelectionFooter.jsx";
 import usePhotoActions from "../photo/usePhotoActions.js";
 import CategoryChips from "./CategoryChips.jsx";
@@ -27,14 +29,9 @@ export default function ScreenshotsScreen() {
   const selection = useSelection(list);
   const actions = usePhotoActions();
   const openViewer = useOpenViewer();
+  useAndroidBack(typed !== "" && !selection.isActive, () => setTyped(""));
 
-  const selectButton = list.length > 0 && (
-    <GlyphButton
-      icon={selection.isActive ? "close" : "check-circle-outline"}
-      label={t(selection.isActive ? "common:cancel" : "library:selection.start")}
-      onPress={selection.isActive ? selection.finish : selection.start}
-    />
-  );
+  const selectButton = list.length > 0 && <SelectButton Face={GlyphButton} selection={selection} />;
   const band = (
     <HeaderBand action={selectButton}>
       <QueryBox label={t("search")} onQuery={setQuery} />

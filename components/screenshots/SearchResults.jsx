@@ -1,8 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
+import { useScrollToTop } from "expo-router";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "../../constants/layout.js";
 import { useGallery } from "../../contexts/GalleryContext.js";
+import EmptyList from "../common/EmptyList.jsx";
 import ResultCard from "./ResultCard.jsx";
 
 // The list lays out all that it is given at every key, so it is given more only as it scrolls.
@@ -12,6 +14,7 @@ const NO_ANCHOR = { disabled: true };
 export default function SearchResults({ list, query, selection, header, empty, onOpen }) {
   const { presence } = useGallery();
   const scroller = useRef(null);
+  useScrollToTop(scroller);
   const [reach, setReach] = useState(null);
   const shownCount = reach?.query === query ? reach.count : FIRST_HELPING;
   const shown = useMemo(() => list.slice(0, shownCount), [list, shownCount]);
@@ -34,12 +37,7 @@ export default function SearchResults({ list, query, selection, header, empty, o
   }
 
   if (list.length === 0) {
-    return (
-      <>
-        {header}
-        {empty}
-      </>
-    );
+    return <EmptyList header={header}>{empty}</EmptyList>;
   }
 
   return (

@@ -27,12 +27,7 @@ export default function VaultScreen() {
       {selection && (
         <View style={styles.pair}>
           <BandButton icon="plus" label={t("grid.add")} onPress={add} style={styles.half} />
-          <SelectButton
-            onBand
-            selection={selection}
-            icon={selection.isActive ? "close" : "check-circle-outline"}
-            style={styles.half}
-          />
+          <SelectButton Face={BandButton} selection={selection} style={styles.half} />
         </View>
       )}
     </HeaderBand>

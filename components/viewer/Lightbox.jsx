@@ -58,7 +58,10 @@ export default function Lightbox({
   const drawBars = ({ isZoomed, toggleZoom, pull }) => (
     <>
       <NightBar edge="top" isShown={hasBars} pull={pull} onLayout={measureTop}>
-        <TitleRow title={title} subtitle={subtitle} action={bar.menuButton} onBack={onClose} />
+        <TitleRow title={title} subtitle={subtitle} onBack={onClose}>
+          {bar.shortcuts}
+          {bar.menuButton}
+        </TitleRow>
       </NightBar>
       <NightBar edge="bottom" isShown={hasTools} pull={pull} onLayout={measureTools}>
         <ToolRow

@@ -6,17 +6,19 @@ import Text from "../common/Text.jsx";
 
 const LINE = { centered: true, numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 
-export default function TitleRow({ title, subtitle, action, onBack }) {
+export default function TitleRow({ title, subtitle, onBack, children }) {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
-      <GlyphButton
-        icon="chevron-left"
-        iconSize={32}
-        color="nightText"
-        label={t("back")}
-        onPress={onBack}
-      />
+      <View style={styles.side}>
+        <GlyphButton
+          icon="chevron-left"
+          iconSize={32}
+          color="nightText"
+          label={t("back")}
+          onPress={onBack}
+        />
+      </View>
       <View style={styles.words}>
         {title && (
           <Text role="heading" variant="hand" color="nightText" {...LINE}>
@@ -29,7 +31,7 @@ export default function TitleRow({ title, subtitle, action, onBack }) {
           </Text>
         )}
       </View>
-      <View style={styles.action}>{action}</View>
+      <View style={[styles.side, styles.end]}>{children}</View>
     </View>
   );
 }
@@ -41,6 +43,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: space.xs
   },
-  words: { flex: 1 },
-  action: { width: size.touch }
+  words: { flexShrink: 1 },
+  side: { flex: 1, minWidth: size.touch, flexDirection: "row" },
+  end: { minWidth: 2 * size.touch, justifyContent: "flex-end" }
 });

@@ -41,7 +41,7 @@ export default {
     message: "Разрешите доступ к фото в настройках телефона. Снимки никуда не отправляются.",
     openSettings: "Открыть настройки"
   },
-  limited: { message: "Sandiq видит только выбранные вами фото.", pickMore: "Выбрать ещё" },
+  limited: { message: "Sandiq видит только выбранные фото.", pickMore: "Выбрать ещё" },
   deletion: {
     wiping: "Стираем ваши данные с телефона…",
     sending:

@@ -45,7 +45,7 @@ export default {
     message: "Telefon sozlamalarida suratlarga ruxsat bering. Ular hech qayerga yuborilmaydi.",
     openSettings: "Sozlamalarni ochish"
   },
-  limited: { message: "Sandiq faqat siz tanlagan suratlarni koʻradi.", pickMore: "Yana tanlash" },
+  limited: { message: "Faqat siz tanlagan suratlar koʻrinadi.", pickMore: "Yana tanlash" },
   deletion: {
     wiping: "Maʼlumotlaringiz telefondan oʻchirilmoqda…",
     sending:

@@ -48,7 +48,7 @@ export default function Shelves({ rows, onOpen }) {
         ))}
       </View>
     ) : (
-      <Text role="heading" variant="heading" style={styles.heading}>
+      <Text role="heading" variant="hand" style={styles.heading}>
         {t(`shelves.${state}`)}
       </Text>
     );
