@@ -48,7 +48,13 @@ export default function CoverScreen({ album }) {
         />
       </View>
       {list.length > 0 && (
-        <Text variant="small" color="secondText" centered style={styles.hint}>
+        <Text
+          variant="small"
+          color="secondText"
+          centered
+          maxFontSizeMultiplier={1.3}
+          style={styles.hint}
+        >
           {t("cover.photo")}
         </Text>
       )}

@@ -20,7 +20,7 @@ export default function ShelvedAlbum({ id, width, style }) {
     <Touchable onPress={() => router.navigate(`/albums/${id}`)} style={style}>
       <Cover album={album} width={width} style={styles.cover} />
       {!suitsLabel(album.name, fontScale) && (
-        <Text aria-hidden variant="small" centered numberOfLines={4}>
+        <Text aria-hidden variant="small" centered numberOfLines={4} maxFontSizeMultiplier={1.5}>
           {album.name}
         </Text>
       )}

@@ -35,13 +35,20 @@ export default function SealedCapsule({ capsule, title, photoIds = NONE }) {
     <ScrollView tabIndex={0} contentContainerStyle={{ paddingBottom }}>
       <Scene {...{ time, staging, photoIds }} delay={capsule.delay} endsShut />
       <Animated.View style={[styles.words, appearing]}>
-        <Text role="heading" aria-live="polite" variant="title" centered style={styles.title}>
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="title"
+          maxFontSizeMultiplier={1.3}
+          centered
+          style={styles.title}
+        >
           {title}
         </Text>
         <Text color="secondText" centered>
           {t("opensOn")}
         </Text>
-        <Text variant="handTitle" color="accent" centered>
+        <Text variant="handTitle" maxFontSizeMultiplier={1.3} color="accent" centered>
           {format.date(capsule.dueAt)}
         </Text>
         <Text variant="small" color="secondText" centered>

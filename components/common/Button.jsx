@@ -27,7 +27,13 @@ export default function Button({ label, icon, kind = "primary", busy, disabled, 
     >
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
       {!busy && icon && <Icon name={icon} size={20} color={ink} />}
-      <Text strong centered color={ink} style={styles.label}>
+      <Text
+        strong
+        centered
+        color={ink}
+        maxFontSizeMultiplier={isText ? 1.4 : 2}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -20,6 +20,7 @@ export default function SearchBox({ label, value, onChangeText, ...rest }) {
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={1.4}
         style={styles.input}
         {...rest}
       />

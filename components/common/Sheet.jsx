@@ -15,7 +15,13 @@ export default function Sheet({ title, scrolls = true, contentStyle, children, .
     <Overlay label={title} style={styles.foot} {...overlay}>
       <View style={[styles.sheet, { paddingBottom: bottom + space.m }]}>
         <View style={styles.head}>
-          <Text role="heading" variant="heading" style={styles.title}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
             {title}
           </Text>
           <GlyphButton icon="close" label={t("close")} onPress={overlay.onClose} />

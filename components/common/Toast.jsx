@@ -14,6 +14,8 @@ const RISE = {
   animationDuration: 160
 };
 
+const WORDS = { variant: "small", maxFontSizeMultiplier: 1.4 };
+
 /** Draws what `useToast` shows. A dialog or a sheet would cover it, so each draws it instead. */
 export default function Toast({ inOverlay }) {
   const { current, barHeights, overlayCount, countOverlay, dismiss } = useToasts();
@@ -36,12 +38,12 @@ export default function Toast({ inOverlay }) {
   return (
     <View style={[styles.place, edge, !action && styles.tapThrough]}>
       <Animated.View key={id} role="status" style={[styles.toast, RISE]}>
-        <Text variant="small" color="nightText" style={styles.message}>
+        <Text {...WORDS} color="nightText" style={styles.message}>
           {message}
         </Text>
         {action && (
           <Touchable onPress={act} style={styles.action}>
-            <Text variant="small" strong color="peach">
+            <Text {...WORDS} strong color="peach">
               {action.label}
             </Text>
           </Touchable>

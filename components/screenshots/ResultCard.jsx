@@ -62,7 +62,7 @@ export default function ResultCard({ id, query, selection, onOpen }) {
           )
         )}
       </Text>
-      <Text variant="hand" color="secondText" style={styles.date}>
+      <Text variant="hand" maxFontSizeMultiplier={1.3} color="secondText" style={styles.date}>
         {photo && format.date(photo.takenAt)}
       </Text>
     </ListCard>

@@ -77,8 +77,8 @@ test("the Library", async (t) => {
   await t.test("the picker jumps to a month, whose heading then sticks", async () => {
     await month("May 2025").click();
     await page.getByRole("radio", { name: "2026" }).click();
-    assert.ok(await button("July 2026, 0 photos").isDisabled());
-    await tap("February 2026, 28 photos");
+    assert.ok(await button("July, 0 photos").isDisabled());
+    await tap("February, 28 photos");
     await becomes(async () => (await cellsInView(page))[0]?.name, "Photo, 28 February 2026, 12:00");
     await page.getByRole("radio").first().waitFor({ state: "detached" });
 

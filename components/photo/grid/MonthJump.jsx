@@ -25,7 +25,7 @@ export default function MonthJump({ months, current, onJump }) {
     return (
       <Touchable
         key={number}
-        aria-label={t("months.withCount", { month: format.month(key), count })}
+        aria-label={t("months.withCount", { month: format.monthName(key), count })}
         disabled={!month}
         onPress={() => onJump(month)}
         style={[styles.month, isCurrent && styles.current, !month && styles.empty]}
@@ -35,6 +35,7 @@ export default function MonthJump({ months, current, onJump }) {
           color={isCurrent ? "onAccent" : "text"}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.2}
         >
           {format.monthName(key)}
         </Text>
