@@ -40,6 +40,7 @@ test("acceptance check 1: denied photo access shows the card that opens system s
   await tap("Continue");
 
   await heading("Sandiq cannot see your photos").waitFor();
+  await app.assertAccessible();
   await tap("Open settings");
   await page.waitForFunction(() => window.sandiq.phone.links.settingsOpened === 1);
 
@@ -99,4 +100,28 @@ test("unreadable storage can be tried again, and an unknown link leads home", as
   await tap("Try again");
   await page.getByTestId("photo").waitFor();
   await page.waitForURL(({ pathname }) => pathname === "/");
+});
+
+test("with its database unreadable the vault still opens, and outlasts a fresh start", async (t) => {
+  const { page, tap, sees, openTab, enterPin, assertAccessible } = await openApp(t, {
+    photos: [{}, {}],
+    async prepare({ library, vault, trash }) {
+      await vault.lock.setPin("2580");
+      await vault.moveIn(library.photos().slice(0, 1));
+      await trash.add(library.photos().slice());
+    },
+    beforeLaunch: ({ storage }) => storage.damage(storage.names().find((name) => name !== "sandiq"))
+  });
+  const onePhoto = page.getByRole("button", { name: /^Photo,/ });
+  await sees("still opens with its PIN");
+  await assertAccessible();
+  await tap("Open the vault");
+  await enterPin("2580");
+  await onePhoto.waitFor();
+
+  await tap("Back", "Start afresh", "Erase");
+  await onePhoto.waitFor();
+  await openTab("Vault");
+  await enterPin("2580");
+  await onePhoto.waitFor();
 });

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { needsSharedData, sharedData } from "../support/sharedData.js";
+import becomes from "./support/becomes.js";
 import openApp from "./support/openApp.js";
 
 const RECIPE =
@@ -158,3 +159,17 @@ test(
     }
   }
 );
+
+test("on a small phone, notices above an empty list scroll", async (t) => {
+  const { page, button, chip } = await openScreenshots(t, {
+    photos: screenshotsOf(RECIPE),
+    viewport: { width: 320, height: 400 },
+    sorting: null
+  });
+  await chip("Recipes", 0).click();
+  await page.mouse.move(160, 260);
+  await becomes(async () => {
+    await page.mouse.wheel(0, 100);
+    return (await button("Sort them").boundingBox()).y < 280;
+  }, true);
+});

@@ -113,7 +113,7 @@ test("acceptance check 12: with the server down, a restart, and the first reply 
 });
 
 test("a screen that breaks gives way to a friendly one, which leads home", async (t) => {
-  const { page, tap } = await openApp(t, {
+  const { page, tap, sees, assertAccessible } = await openApp(t, {
     photos,
     path: "/settings",
     allowProblems: [/Invalid time value/],
@@ -123,8 +123,19 @@ test("a screen that breaks gives way to a friendly one, which leads home", async
       }
     }
   });
-  await tap("Back to my photos");
-  await tap("Settings");
-  await tap("Back to my photos");
+  await sees("Something went wrong");
+  await assertAccessible();
+  await tap("Back to my photos", "Settings", "Back to my photos");
   await page.getByTestId("photo").nth(1).waitFor();
+});
+
+test("a double tap on Back leaves one screen", async (t) => {
+  const { tap, button, heading } = await openApp(t, { photos, path: "/vault" });
+  const tapBackTwice = () => button("Back").evaluate((back) => [back.click(), back.click()]);
+  await tap("Settings", "Help");
+  await heading("Help").waitFor();
+  await tapBackTwice();
+  await heading("Settings").waitFor();
+  await tapBackTwice();
+  await heading("For your eyes only").waitFor();
 });

@@ -20,9 +20,19 @@ export async function screenshot(page, path) {
   }
 }
 
+/** Text that is still fading in would lack contrast. A spinner never ends. */
+const hasFadedIn = () =>
+  document
+    .getAnimations()
+    .every(
+      ({ playState, effect }) =>
+        playState !== "running" || effect.getTiming().iterations === Infinity
+    );
+
 /** Fails on the serious and critical faults that axe finds. */
 export async function assertAccessible(page) {
   if (!(await page.evaluate(() => "axe" in window))) await page.addScriptTag({ path: AXE });
+  await page.waitForFunction(hasFadedIn);
   const { violations } = await page.evaluate(() =>
     window.axe.run({ resultTypes: ["violations"], iframes: false })
   );

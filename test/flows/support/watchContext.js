@@ -3,20 +3,21 @@ export default function watchContext(context, serverUrl) {
   const requests = [];
   const problems = [];
 
-  context.on("request", (request) => {
-    const url = request.url();
-    if (!url.startsWith("http")) return;
+  function note(url, sent) {
     const { origin, pathname, hostname } = new URL(url);
-    requests.push({
-      url,
-      path: pathname,
-      method: request.method(),
-      headers: request.headers(),
-      body: request.postData(),
-      toServer: origin === serverUrl
-    });
+    requests.push({ url, path: pathname, toServer: origin === serverUrl, ...sent });
     if (hostname !== "127.0.0.1") problems.push(`A request to another host: ${url}`);
+  }
+
+  context.on("request", (request) => {
+    const sent = { method: request.method(), headers: request.headers(), body: request.postData() };
+    if (request.url().startsWith("http")) note(request.url(), sent);
   });
+
+  const watchSockets = (page) =>
+    page.on("websocket", (socket) => note(socket.url(), { method: "GET" }));
+  context.pages().forEach(watchSockets);
+  context.on("page", watchSockets);
 
   context.on("console", (message) => {
     // Chromium itself notes each refusal or outage of the server, which tests bring about.
