@@ -12,8 +12,8 @@ export function openingOf(library, key) {
 }
 
 /**
- * `open({ id, list, onClose, readOnly })`. `list()` is tracked and gives a timeline or an array of
- * ids; without it the Viewer pages through the library. `onClose` gets the id last seen.
+ * `open({ id, list, onClose, readOnly, moreActions })`. `list()` is tracked and gives a timeline or
+ * an array of ids; without it the Viewer pages through the library. `onClose` gets the id last seen.
  */
 export default function useOpenViewer() {
   const router = useRouter();

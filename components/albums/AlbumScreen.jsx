@@ -32,7 +32,8 @@ export default function AlbumScreen({ album }) {
   const list = useLive(() => readList(), [readList]);
   const cursor = useCursor(list);
   const selection = useSelection(list);
-  const actions = [useRemoveAction(album.id), ...usePhotoActions()];
+  const removal = useRemoveAction(album.id);
+  const actions = [removal, ...usePhotoActions()];
   const menu = useAlbumMenu(album);
   const openViewer = useOpenViewer();
   const sharing = useShareAction();
@@ -51,7 +52,7 @@ export default function AlbumScreen({ album }) {
       turnTo(lastSeen);
       reveal?.(lastSeen);
     }
-    openViewer({ id, list: readList, onClose });
+    openViewer({ id, list: readList, onClose, moreActions: [removal] });
   }
 
   const addPhotos = {

@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   words: { gap: space.m, paddingHorizontal: space.list, paddingTop: space.xl },
   // Labels too long to stand side by side go one above the other.
   buttons: { flexDirection: "row", flexWrap: "wrap-reverse", gap: space.s, padding: space.list },
-  button: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: space.m }
+  button: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: space.s }
 });

@@ -31,6 +31,7 @@ export default function Text({
       // A phone's Text ignores `aria-live`.
       accessibilityLiveRegion={rest.role === "alert" ? "polite" : rest["aria-live"]}
       style={[
+        styles.text,
         type[variant],
         { color: colors[color] },
         isHand ? styles.hand : strong && styles.strong,
@@ -46,6 +47,8 @@ export default function Text({
 }
 
 const styles = StyleSheet.create({
+  // In a browser, one long word would otherwise widen its row past the screen.
+  text: { minWidth: 0 },
   strong: { fontFamily: fonts.strong },
   centered: { textAlign: "center" },
   // If rounding leaves a set line height a hair too tall, iOS shrinks the letters to 4 points.

@@ -1,4 +1,4 @@
-import { useLayoutEffect } from "react";
+import { useLayoutEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -16,11 +16,13 @@ const RISE = {
 
 const WORDS = { variant: "small", maxFontSizeMultiplier: 1.4 };
 
-/** Draws what `useToast` shows. A dialog or a sheet would cover it, so each draws it instead. */
+/** Draws what `useToast` shows. A dialog or a sheet would cover it, so each draws a new one. */
 export default function Toast({ inOverlay }) {
   const { current, barHeights, overlayCount, countOverlay, dismiss } = useToasts();
   const toast = useSignal(current);
-  const isCovered = useSignal(overlayCount) > 0 && !inOverlay;
+  const hasOverlay = useSignal(overlayCount) > 0;
+  const [earlier] = useState(toast);
+  const isCovered = inOverlay ? toast === earlier : hasOverlay;
   const insets = useSafeAreaInsets();
   const bottom = Math.max(insets.bottom, ...Object.values(useSignal(barHeights)));
 

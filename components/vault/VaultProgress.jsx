@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -16,9 +17,17 @@ export default function VaultProgress() {
   const { t } = useTranslation("vault");
   const { vault } = useCollection();
   const progress = useSignal(vault.progress);
-  const bars = Object.values(useSignal(useToasts().barHeights));
+  const { barHeights, dismiss } = useToasts();
+  const bars = Object.values(useSignal(barHeights));
   const bottom = Math.max(useSafeAreaInsets().bottom, ...bars);
-  if (!progress) return null;
+  const isShown = Boolean(progress);
+
+  // An earlier toast would lie over it.
+  useEffect(() => {
+    if (isShown) dismiss();
+  }, [isShown, dismiss]);
+
+  if (!isShown) return null;
 
   const { step, done = 1, total } = progress;
   const label = t(`progress.${step}`);

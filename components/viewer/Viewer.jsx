@@ -13,13 +13,13 @@ import Lightbox from "./Lightbox.jsx";
 import PhotoFacts from "./PhotoFacts.jsx";
 
 /** Library photos, full screen, beginning at `firstId`. */
-export default function Viewer({ list, firstId, readOnly, onClose }) {
+export default function Viewer({ list, firstId, readOnly, moreActions = [], onClose }) {
   const { report } = useGallery();
   const { library } = useCollection();
   const navigation = useNavigation();
   const format = useFormat();
   const goBack = useGoBack();
-  const actions = usePhotoActions();
+  const actions = [...usePhotoActions(), ...moreActions];
   const ids = useLive(() => list(), [list]);
   const cursor = useCursor(ids, firstId);
   const { id } = cursor;

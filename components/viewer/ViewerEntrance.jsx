@@ -19,7 +19,7 @@ export default function ViewerEntrance({ id, opening }) {
     ...openingOf(library, opening),
     firstId: /^\d+$/.test(id) ? Number(id) : null
   }));
-  const { firstId, list = library.photos, readOnly, onClose } = start;
+  const { firstId, list = library.photos, readOnly, moreActions, onClose } = start;
   const isLoaded = useSignal(library.isLoaded);
   const hasAccess = useSignal(library.hasAccess);
   const [wasFound, setWasFound] = useState(false);
@@ -29,7 +29,8 @@ export default function ViewerEntrance({ id, opening }) {
   );
   if (isFound && !wasFound) setWasFound(true);
 
-  if (isFound && hasAccess) return <Viewer {...{ list, firstId, readOnly, onClose }} />;
+  if (isFound && hasAccess)
+    return <Viewer {...{ list, firstId, readOnly, moreActions, onClose }} />;
   return (
     <Page header={<TitleBar title={t("photo")} />}>
       <PhotoAccessGate>

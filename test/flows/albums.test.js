@@ -136,6 +136,9 @@ test("an album, from its making to its deletion", async (t) => {
     assert.equal(await button(photoOf(3)).count(), 0);
     await tap("Undo", "Book");
     await becomes(onPage, [3, 4]);
+    await tap(photoOf(4), "More actions", "Remove from album");
+    await sees("3 of 10");
+    await tap("Back");
 
     await tap("Album options", "Delete album", "Delete");
     await sees("No albums yet");

@@ -20,8 +20,9 @@ export async function screenshot(page, path) {
   }
 }
 
-/** Text that is still fading in would lack contrast. A spinner never ends. */
+/** While it fades, text lacks its contrast and a dialog its role. A spinner never ends. */
 const hasFadedIn = () =>
+  !document.querySelector("[aria-modal]:not([role])") &&
   document
     .getAnimations()
     .every(
