@@ -6,6 +6,8 @@ import Icon from "./Icon.jsx";
 import Text from "./Text.jsx";
 import Touchable from "./Touchable.jsx";
 
+const WORDS = { variant: "small", maxFontSizeMultiplier: 1.4 };
+
 /** With `selected` true or false it is one of a set of choices; without, a small button. */
 export default function Chip({ label, icon, count, selected, style, ...rest }) {
   const format = useFormat();
@@ -19,11 +21,11 @@ export default function Chip({ label, icon, count, selected, style, ...rest }) {
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={size.smallIcon} color={ink} />}
-        <Text variant="small" strong color={ink} style={styles.label}>
+        <Text {...WORDS} strong color={ink} style={styles.label}>
           {label}
         </Text>
         {count !== undefined && (
-          <Text variant="small" color={selected ? ink : "secondText"}>
+          <Text {...WORDS} color={selected ? ink : "secondText"}>
             {format.count(count)}
           </Text>
         )}

@@ -27,7 +27,7 @@ export default function Dialog({
     <Overlay label={title} style={styles.middle} {...overlay}>
       <View style={[styles.dialog, { width }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.words}>
-          <Text role="heading" variant="heading" centered>
+          <Text role="heading" variant="heading" centered maxFontSizeMultiplier={1.7}>
             {title}
           </Text>
           {message && (

@@ -5,17 +5,21 @@ import { radius, space } from "../../constants/layout.js";
 import Card from "./Card.jsx";
 import Icon from "./Icon.jsx";
 import Text from "./Text.jsx";
+import useIsCramped from "./useIsCramped.js";
 
 /** A card of facts. Each name in `icons` has a `title` and a `message` under the key `wording`. */
 export default function Points({ icons, wording }) {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   return (
     <Card style={styles.card}>
       {Object.entries(icons).map(([name, icon]) => (
         <View key={name} style={styles.point}>
-          <View style={styles.disc}>
-            <Icon name={icon} size={22} color="accent" />
-          </View>
+          {!isCramped && (
+            <View style={styles.disc}>
+              <Icon name={icon} size={22} color="accent" />
+            </View>
+          )}
           <View style={styles.words}>
             <Text strong>{t(`${wording}.${name}.title`)}</Text>
             <Text variant="small" color="secondText">

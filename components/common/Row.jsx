@@ -3,14 +3,16 @@ import { size, space } from "../../constants/layout.js";
 import Icon from "./Icon.jsx";
 import Text from "./Text.jsx";
 import Touchable from "./Touchable.jsx";
+import useIsCramped from "./useIsCramped.js";
 
 /** A line of a section or a sheet. One that can be pressed ends in a chevron, unless `end` is set. */
 export default function Row({ icon, label, detail, color, end, style, ...rest }) {
+  const isCramped = useIsCramped();
   const Line = rest.onPress ? Touchable : View;
   const chevron = rest.onPress && <Icon name="chevron-right" color="outline" />;
   return (
     <Line style={[styles.row, rest.disabled && styles.disabled, style]} {...rest}>
-      {icon && <Icon name={icon} color={color ?? "secondText"} />}
+      {icon && !isCramped && <Icon name={icon} color={color ?? "secondText"} />}
       <View style={styles.words}>
         <Text color={color}>{label}</Text>
         {detail && (

@@ -5,13 +5,13 @@ import { space } from "../../constants/layout.js";
 import type, { fonts } from "../../constants/type.js";
 
 // Caveat has no U+02BB, and sets U+02BC so wide that it splits its word. The joiner keeps an
-// Uzbek date, 22-iyun, from breaking at its hyphen.
+// Uzbek date, 2026-yil 22-iyun, from breaking before its month.
 const inCaveat = (part) =>
   typeof part === "string"
     ? part
         .replaceAll("ʻ", "‘")
         .replaceAll("ʼ", "’")
-        .replace(/\d-(?=[a-z])/g, "$&\u2060")
+        .replace(/-yil \d+-/g, "$&\u2060")
     : part;
 
 /** `variant` is a name in constants/type.js, and `color` one in constants/colors.js. */

@@ -1,4 +1,5 @@
 import { startTransition, useState } from "react";
+import useAndroidBack from "../../contexts/useAndroidBack.js";
 import SearchBox from "../common/SearchBox.jsx";
 
 /** Holds what is typed, so that a key redraws only the box at once and the results follow. */
@@ -10,5 +11,6 @@ export default function QueryBox({ label, onQuery }) {
     startTransition(() => onQuery(text.trim()));
   }
 
+  useAndroidBack(typed !== "", () => onChangeText(""));
   return <SearchBox label={label} value={typed} onChangeText={onChangeText} />;
 }

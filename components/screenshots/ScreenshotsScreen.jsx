@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import useAndroidBack from "../../contexts/useAndroidBack.js";
 import useOpenViewer from "../../contexts/useOpenViewer.js";
 import useSelection from "../../contexts/useSelection.js";
 import GlyphButton from "../common/GlyphButton.jsx";
@@ -29,7 +28,6 @@ export default function ScreenshotsScreen() {
   const selection = useSelection(list);
   const actions = usePhotoActions();
   const openViewer = useOpenViewer();
-  useAndroidBack(typed !== "" && !selection.isActive, () => setTyped(""));
 
   const selectButton = list.length > 0 && <SelectButton Face={GlyphButton} selection={selection} />;
   const band = (

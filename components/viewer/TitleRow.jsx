@@ -4,7 +4,12 @@ import { size, space } from "../../constants/layout.js";
 import GlyphButton from "../common/GlyphButton.jsx";
 import Text from "../common/Text.jsx";
 
-const LINE = { centered: true, numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const LINE = {
+  centered: true,
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.3
+};
 
 export default function TitleRow({ title, subtitle, onBack, children }) {
   const { t } = useTranslation();

@@ -19,7 +19,7 @@ export default {
   photos_few: "{{count}} фото",
   photos_many: "{{count}} фото",
 
-  couldNotOpen: "Не удалось открыть Sandiq",
+  couldNotOpen: "Sandiq не открывается",
   crashed: "Что-то пошло не так",
   photosAreSafe: "Ваши фото не пострадали.",
   startAgain: "Вернуться к фото",

@@ -1,5 +1,5 @@
 export default {
-  search: "Поиск по любому слову",
+  search: "Поиск по словам",
   category: "Категория",
   change: "Изменить",
   changeCategory: "Изменить категорию",

@@ -1,5 +1,5 @@
 export default {
-  search: "Istalgan soʻz bilan qidiring",
+  search: "Soʻz bilan qidiring",
   category: "Toifa",
   change: "Oʻzgartirish",
   changeCategory: "Toifani oʻzgartirish",
@@ -47,17 +47,12 @@ export default {
   },
   off: { message: "Saralash oʻchiq.", turnOn: "Yoqish" },
   paused: {
-    offline_one:
-      "Saralash toʻxtab turibdi — {{count}} ta skrinshotni saralash uchun internetga ulaning",
-    offline_other:
-      "Saralash toʻxtab turibdi — {{count}} ta skrinshotni saralash uchun internetga ulaning",
-    wifi_one:
-      "Saralash toʻxtab turibdi — {{count}} ta skrinshotni saralash uchun Wi-Fi tarmogʻiga ulaning",
-    wifi_other:
-      "Saralash toʻxtab turibdi — {{count}} ta skrinshotni saralash uchun Wi-Fi tarmogʻiga ulaning",
-    signIn_one: "Saralash toʻxtab turibdi — {{count}} ta skrinshotni saralash uchun hisobga kiring",
-    signIn_other:
-      "Saralash toʻxtab turibdi — {{count}} ta skrinshotni saralash uchun hisobga kiring"
+    offline_one: "{{count}} ta skrinshot saralashni kutmoqda — internetga ulaning",
+    offline_other: "{{count}} ta skrinshot saralashni kutmoqda — internetga ulaning",
+    wifi_one: "{{count}} ta skrinshot saralashni kutmoqda — Wi-Fi tarmogʻiga ulaning",
+    wifi_other: "{{count}} ta skrinshot saralashni kutmoqda — Wi-Fi tarmogʻiga ulaning",
+    signIn_one: "{{count}} ta skrinshot saralashni kutmoqda — hisobga kiring",
+    signIn_other: "{{count}} ta skrinshot saralashni kutmoqda — hisobga kiring"
   },
   retry: {
     all: "Qayta urinish",

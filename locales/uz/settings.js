@@ -78,7 +78,7 @@ export default {
     },
     photos: {
       title: "Telefondagi suratlar qoladi",
-      message: "Galereyadagilari ham, savatdagilari ham."
+      message: "Galereya va savatdagi barcha suratlar."
     },
     label: "Tasdiqlash uchun {{word}} deb yozing",
     hint: "Buni ortga qaytarib boʻlmaydi.",

@@ -146,6 +146,6 @@ test("F6: a failed listing can be retried, and limited access can be widened", a
   await tap("Try again");
   await becomes(() => page.getByTestId("photo").count(), 3);
 
-  await tap("Pick more");
+  await tap(/Pick more$/);
   await becomes(() => page.getByTestId("photo").count(), 5);
 });

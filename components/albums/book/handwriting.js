@@ -1,7 +1,8 @@
 import { space } from "../../../constants/layout.js";
 
 const USUAL_PAGE_WIDTH = 346;
-// A page cannot grow, so its writing follows the owner's text size only this far.
+// A page cannot grow, so its writing follows the owner's text size only this far, and
+// never past the size of a long title, or the first page would have no room for its print.
 const LARGEST_TEXT = 1.4;
 const SIZES = { title: 40, longTitle: 28, caption: 21, date: 17 };
 const LINE_SPACING = 1.12;
@@ -9,11 +10,12 @@ const SLANT_ROOM = space.xs;
 
 /** The text styles of a page that wide. */
 export function handFor(pageWidth, fontScale) {
-  const scale = Math.max(0.88, pageWidth / USUAL_PAGE_WIDTH) * Math.min(fontScale, LARGEST_TEXT);
-  const styleOf = (size) => ({
-    fontSize: Math.round(size * scale),
-    lineHeight: Math.round(size * scale * LINE_SPACING)
-  });
+  const pageScale = Math.max(0.88, pageWidth / USUAL_PAGE_WIDTH);
+  function styleOf(usual) {
+    const largest = Math.max(usual, SIZES.longTitle);
+    const size = pageScale * Math.min(usual * fontScale, usual * LARGEST_TEXT, largest);
+    return { fontSize: Math.round(size), lineHeight: Math.round(size * LINE_SPACING) };
+  }
   return Object.fromEntries(Object.entries(SIZES).map(([use, size]) => [use, styleOf(size)]));
 }
 

@@ -45,7 +45,11 @@ export default function Letter({ capsule, width }) {
       {note !== "" && (
         <>
           <LinearGradient {...letterFolds} style={StyleSheet.absoluteFill} />
-          <Text selectable variant={note.length > LONGEST_IN_LARGE_HAND ? "hand" : "handTitle"}>
+          <Text
+            selectable
+            maxFontSizeMultiplier={1.5}
+            variant={note.length > LONGEST_IN_LARGE_HAND ? "hand" : "handTitle"}
+          >
             {note}
           </Text>
         </>

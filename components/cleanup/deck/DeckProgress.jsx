@@ -31,7 +31,7 @@ function DeckProgress({ pile }) {
         <Text strong aria-live="polite" {...LINE}>
           {t("progress", { reviewed, total })}
         </Text>
-        <Text color="secondText" style={styles.freed} {...LINE}>
+        <Text adjustsFontSizeToFit color="secondText" style={styles.freed} {...LINE}>
           {reviewed === 0 && t("howTo")}
           {bytes > 0 && t("toFree", { size: format.bytes(bytes) })}
         </Text>

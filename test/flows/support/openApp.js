@@ -47,6 +47,8 @@ export default async function openApp(t, options = {}) {
       .splice(0)
       .filter((problem) => !allowProblems.some((allowed) => allowed.test(problem)));
     while (lastActs.length) await lastActs.pop()();
+    // A test that has already failed reports only that failure, which these often explain.
+    unexpected.forEach((problem) => t?.diagnostic(problem));
     assert.ok(!unexpected.length, `The page complained:\n${unexpected.join("\n")}`);
   }
   t?.after(close);
