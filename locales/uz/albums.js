@@ -14,7 +14,11 @@ export default {
     message: "Suratlarni tanlang, Sandiq ularni sahifalarga oʻzi joylaydi."
   },
   gone: { title: "Bunday albom yoʻq", action: "Barcha albomlar" },
-  discard: { title: "Yozganingiz saqlanmasinmi?", confirm: "Saqlanmasin", cancel: "Yozishga qaytish" },
+  discard: {
+    title: "Yozganingiz saqlanmasinmi?",
+    confirm: "Saqlanmasin",
+    cancel: "Yozishga qaytish"
+  },
   book: {
     show: "Kitob",
     showGrid: "Kataklar",
