@@ -42,18 +42,15 @@ export default function createSortBatches(context, ledger, canSend) {
     if (backoff.value.wait) backoff.patch(draft, NO_BACKOFF);
   }
 
-  const markFailed = (draft, ids) =>
-    ids.filter(isQueued).forEach((id) => ledger.patch(draft, id, { sort: "failed" }));
-
   function saveFailure(draft, { ids, failures }, error) {
     const waitFor = (fields) =>
       backoff.patch(draft, { ...NO_BACKOFF, ids, since: clock.now(), ...fields });
-    if (error.code === "rate_limited") {
+    if (error?.code === "rate_limited") {
       waitFor({ failures, wait: error.details.retryAfter, isServersWish: true });
     } else if (failures < SORT_RETRY_MINUTES.length) {
       waitFor({ failures: failures + 1, wait: SORT_RETRY_MINUTES[failures] * MINUTE });
     } else {
-      markFailed(draft, ids);
+      ids.filter(isQueued).forEach((id) => ledger.patch(draft, id, { sort: "failed" }));
       backoff.patch(draft, NO_BACKOFF);
     }
   }
@@ -64,11 +61,11 @@ export default function createSortBatches(context, ledger, canSend) {
     return [...absent, ...changed].map(({ id }) => id);
   }
 
-  /** A scan takes them off the queue. Any that it does not explain must not hold up the rest. */
-  async function dropVanished(ids) {
+  /** A scan takes them off the queue. Any that it leaves there count as a failed try. */
+  async function dropVanished(batch) {
     await library.refresh();
-    const unexplained = await vanishedAmong(ids);
-    await store.change((draft) => markFailed(draft, unexplained));
+    const ids = await vanishedAmong(batch.ids);
+    if (ids.length) await store.change((draft) => saveFailure(draft, { ...batch, ids }));
   }
 
   async function maskedEntries(ids) {
@@ -95,7 +92,7 @@ export default function createSortBatches(context, ledger, canSend) {
     async send() {
       const batch = nextBatch();
       // In the background no scan has told of photos that were deleted or withheld.
-      if ((await vanishedAmong(batch.ids)).length) return dropVanished(batch.ids);
+      if ((await vanishedAmong(batch.ids)).length) return dropVanished(batch);
       const entries = await maskedEntries(batch.ids);
       let categories;
       try {

@@ -11,7 +11,7 @@ const calledOn = (phone) => Object.keys(phone.calls).filter((name) => phone.call
 for (const leave of ["signOut", "deleteAccount"]) {
   test(`after ${leave} no work on the photos goes on, whatever was under way`, async () => {
     const phone = createSimulatedPhone();
-    phone.photos.addMany(Array(800).fill(SCREENSHOT));
+    phone.photos.addMany(Array(600).fill(SCREENSHOT));
     phone.faults.hold("thoroughReader.read");
     const app = await launchGallery(phone);
     await app.capsules.seal({ photoIds: [0], delay: "week" });

@@ -210,3 +210,13 @@ test("in the background a short batch does not wait for a reader that is frozen"
   await phone.settle();
   assert.equal(countOf("recipes"), 1);
 });
+
+test("a re-index whose scan fails once only delays the queue", async () => {
+  const { phone, allow, countOf } = await withQueue(3);
+  phone.photos.setAnnouncing(false);
+  phone.photos.reindex();
+  phone.faults.failNext("photos.list");
+  await allow();
+  await phone.clock.advance(MINUTE);
+  assert.equal(countOf("recipes"), 3);
+});
