@@ -38,9 +38,8 @@ export default function CleanupScreen() {
   return (
     <Page header={band}>
       <PhotoAccessGate showsLimited>
-        {!isLoaded && <Loading />}
-        {isLoaded && months.length === 0 && <NoPhotos />}
-        {isLoaded && months.length > 0 && (
+        {months.length === 0 && (isLoaded ? <NoPhotos /> : <Loading />)}
+        {months.length > 0 && (
           <FlashList
             ref={scroller}
             data={months}

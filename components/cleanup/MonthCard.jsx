@@ -21,7 +21,7 @@ function MonthCard({ monthKey, coverId }) {
   const inWords = useTotalWords();
   const { library, cleanup } = useCollection();
 
-  const { uri, fromTop, left, reviewed, ...total } = useLiveInFront(
+  const { uri, fromTop, left, reviewed, isLoaded, ...total } = useLiveInFront(
     useCallback(() => {
       const pile = cleanup.pile(monthKey);
       const cover = library.photo(coverId);
@@ -29,11 +29,14 @@ function MonthCard({ monthKey, coverId }) {
         ...pile.total(UNREVIEWED, KEPT),
         left: pile.total(UNREVIEWED).count,
         reviewed: pile.total(KEPT, DELETED).count,
+        isLoaded: library.isLoaded.value,
         uri: cover?.uri,
         fromTop: cover?.isScreenshot
       };
     }, [library, cleanup, monthKey, coverId])
   );
+  // Until every record has loaded, the month may have more.
+  const isDone = isLoaded && left === 0;
 
   return (
     <ListCard
@@ -44,12 +47,12 @@ function MonthCard({ monthKey, coverId }) {
     >
       <Text variant="heading">{format.month(monthKey)}</Text>
       <Text variant="small" color="secondText">
-        {inWords.countAndSize(total)}
+        {inWords.countAndSize(isLoaded ? total : { ...total, unmeasured: true })}
       </Text>
       <View style={styles.state}>
-        {left === 0 && <Icon name="check-decagram" size={size.smallIcon} color="keep" />}
-        <Text variant="small" strong color={left ? "accent" : "keep"} style={styles.words}>
-          {left ? t("toReview", { count: left }) : t("reviewed")}
+        {isDone && <Icon name="check-decagram" size={size.smallIcon} color="keep" />}
+        <Text variant="small" strong color={isDone ? "keep" : "accent"} style={styles.words}>
+          {left ? t("toReview", { count: left }) : t(isDone ? "reviewed" : "measuring")}
         </Text>
       </View>
       {left > 0 && reviewed > 0 && (

@@ -5,11 +5,14 @@ import colors from "../../constants/colors.js";
 import { space } from "../../constants/layout.js";
 import { useCollection } from "../../contexts/CollectionContext.js";
 import useLiveInFront from "../../contexts/useLiveInFront.js";
+import useSignal from "../../contexts/useSignal.js";
 import { LARGEST, OLD_SCREENSHOTS } from "../../gallery/cleanup/piles.js";
 import Row from "../common/Row.jsx";
 import Section from "../common/Section.jsx";
 import Text from "../common/Text.jsx";
 import useTotalWords from "./useTotalWords.js";
+
+const notKnownYet = () => ({ count: 0, unmeasured: true });
 
 /** What stands above the months: the two piles that free the most for the least. */
 export default function QuickWins() {
@@ -35,8 +38,9 @@ function QuickWin({ pileKey, icon }) {
   const { t } = useTranslation("cleanup");
   const router = useRouter();
   const inWords = useTotalWords();
-  const { cleanup } = useCollection();
-  const total = useLiveInFront(cleanup.quickWins[pileKey]);
+  const { library, cleanup } = useCollection();
+  const isLoaded = useSignal(library.isLoaded);
+  const total = useLiveInFront(isLoaded ? cleanup.quickWins[pileKey] : notKnownYet);
   const { count, unmeasured } = total;
   const whyNone = t(unmeasured ? "measuring" : "nothingToReview");
 

@@ -231,3 +231,29 @@ test("acceptance check 6: where the system has no prompt, Sandiq asks", async (t
   await seesExactly("Trash is empty.");
   assert.equal(await photoCount(), 0);
 });
+
+test("the months show while records are loading, and none is called reviewed early", async (t) => {
+  const app = await openApp(t, {
+    path: "/cleanup",
+    photos: Array.from({ length: 200 }, (_, at) => ({ createdAt: Date.UTC(2026, 4, 9) - at })),
+    // All that the first screen loads is kept already.
+    async prepare({ library, cleanup }) {
+      for (const id of library.photos().slice(0, 150))
+        await cleanup.review.judge({ id, verdict: "kept" });
+    },
+    // Access is asked for between the first rows and the rest.
+    beforeLaunch({ faults, calls }) {
+      const letOpen = faults.hold("photos.access");
+      const watch = setInterval(() => {
+        if (!calls["photos.access"]) return;
+        clearInterval(watch);
+        window.loadTheRest = faults.hold("storage.getMany");
+        letOpen();
+      });
+    }
+  });
+  const may = partsOf(app).month("May 2026");
+  await may.getByText("Measuring your photos…").waitFor();
+  await app.page.evaluate(() => window.loadTheRest());
+  await may.getByText("50 to review").waitFor();
+});
