@@ -1,21 +1,31 @@
-import { useEffect } from "react";
+import { memo, useEffect, useLayoutEffect, useState } from "react";
 import useSignal from "../../../contexts/useSignal.js";
-import GridCell from "./GridCell.jsx";
+import CellControl from "./CellControl.jsx";
+import CellPicture from "./CellPicture.jsx";
 import MonthHeading from "./MonthHeading.jsx";
 
-const SPARE_ROWS_DELAY = 100;
+const CATCH_UP_AFTER = 150;
+
+const Layer = memo(function Layer({ Part, slots, ...cell }) {
+  return slots.map((place, slot) => place && <Part key={slot} {...place} {...cell} />);
+});
 
 /** The headings and cells near the screen. Nothing else is drawn again as rows scroll by. */
-export default function GridRows({ gridWindow, pinnedSection, headingProps, shared }) {
-  const { layout, slots, sections } = useSignal(gridWindow.drawn);
+export default function GridRows({ gridWindow, headingProps, shared }) {
+  // As state, since `useSignal` would make React draw inside each scroll event.
+  const [drawn, setDrawn] = useState(() => gridWindow.drawn.peek());
+  useLayoutEffect(() => gridWindow.drawn.subscribe(setDrawn), [gridWindow]);
+  const pinnedSection = useSignal(gridWindow.pinnedSection);
+  const { layout, slots, restingSlots, sections } = drawn;
   const cell = { width: layout.cellWidth, height: layout.cellHeight, shared };
 
   useEffect(() => {
-    if (!gridWindow.lacksSpareRows.peek()) return undefined;
-    const timer = setTimeout(gridWindow.drawSpareRows, SPARE_ROWS_DELAY);
+    if (!drawn.isBehind) return undefined;
+    const timer = setTimeout(gridWindow.catchUp, CATCH_UP_AFTER);
     return () => clearTimeout(timer);
-  }, [gridWindow, slots]);
+  }, [gridWindow, drawn]);
 
+  // A touch during a fling only stops it, so the controls sit it out unless they show marks.
   return (
     <>
       {sections
@@ -23,7 +33,12 @@ export default function GridRows({ gridWindow, pinnedSection, headingProps, shar
         .map(({ month, top }) => (
           <MonthHeading key={month.key} month={month} top={top} {...headingProps} />
         ))}
-      {slots.map((place, slot) => place && <GridCell key={slot} {...place} {...cell} />)}
+      <Layer Part={CellPicture} slots={slots} {...cell} />
+      <Layer
+        Part={CellControl}
+        slots={shared.selection?.isActive ? slots : restingSlots}
+        {...cell}
+      />
     </>
   );
 }

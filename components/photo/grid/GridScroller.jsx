@@ -7,9 +7,8 @@ import { useGallery } from "../../../contexts/GalleryContext.js";
 import useSignal from "../../../contexts/useSignal.js";
 import Sheet from "../../common/Sheet.jsx";
 import GridRows from "./GridRows.jsx";
-import MonthHeading from "./MonthHeading.jsx";
 import MonthJump from "./MonthJump.jsx";
-import Pinned from "./Pinned.jsx";
+import PinnedHeading from "./PinnedHeading.jsx";
 import ScrollHandle from "./ScrollHandle.jsx";
 import SweepArea from "./SweepArea.jsx";
 import useGridWindow from "./useGridWindow.js";
@@ -22,8 +21,6 @@ export default function GridScroller({ wanted, cellProps, onOpen, hidesRows, chi
   const { presence } = useGallery();
   const { gridWindow, scrollRef, moveTo, reveal } = useGridWindow(wanted);
   const layout = useSignal(gridWindow.layout);
-  const topSection = useSignal(gridWindow.topSection);
-  const isPinned = useSignal(gridWindow.isPastFirstHeading) && Boolean(layout.list.months);
   const offset = useScrollOffset(scrollRef);
   const [isHeld, setIsHeld] = useState(false);
   const [jump, setJump] = useState(null);
@@ -42,10 +39,10 @@ export default function GridScroller({ wanted, cellProps, onOpen, hidesRows, chi
   const closeJump = () => setJump({ ...jump, isOpen: false });
   const heading = { selection, onChooseMonth };
 
-  function onScroll({ nativeEvent }) {
+  function onScroll({ nativeEvent, timeStamp }) {
     presence.noteGesture();
     // While the handle leads, these only echo where it was a moment ago.
-    if (!isHeld) gridWindow.noteScroll(nativeEvent.contentOffset.y);
+    if (!isHeld) gridWindow.noteScroll(nativeEvent.contentOffset.y, timeStamp);
   }
 
   function jumpTo(month) {
@@ -67,25 +64,14 @@ export default function GridScroller({ wanted, cellProps, onOpen, hidesRows, chi
         >
           <View style={{ height: layout.contentHeight, opacity: hidesRows ? 0 : 1 }}>
             {children}
-            <GridRows
-              gridWindow={gridWindow}
-              pinnedSection={isPinned && topSection}
-              headingProps={heading}
-              shared={shared}
-            />
+            <GridRows gridWindow={gridWindow} headingProps={heading} shared={shared} />
           </View>
         </Animated.ScrollView>
       </SweepArea>
-      {isPinned && (
-        <Pinned key={topSection.month.key} section={topSection} offset={offset}>
-          <MonthHeading month={topSection.month} {...heading} />
-        </Pinned>
-      )}
+      <PinnedHeading gridWindow={gridWindow} offset={offset} {...heading} />
       {(hasHandle || isHeld) && (
         <ScrollHandle
-          {...{ layout, offset, isHeld }}
-          row={gridWindow.row}
-          month={topSection.month}
+          {...{ gridWindow, layout, offset, isHeld }}
           onHold={setIsHeld}
           onMove={moveTo}
         />

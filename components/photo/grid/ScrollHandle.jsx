@@ -12,6 +12,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import colors from "../../../constants/colors.js";
 import { radius, shadow, size, space } from "../../../constants/layout.js";
 import useFormat from "../../../contexts/useFormat.js";
+import useLive from "../../../contexts/useLive.js";
 import Icon from "../../common/Icon.jsx";
 import Text from "../../common/Text.jsx";
 import useChangedWithin from "./useChangedWithin.js";
@@ -20,14 +21,18 @@ const LINGER = 2000;
 const OUT_OF_SIGHT = 2 * size.touch;
 
 /** Slides in while the grid scrolls. Dragging it crosses the whole list and names the month. */
-export default function ScrollHandle({ layout, offset, row, month, isHeld, onHold, onMove }) {
+export default function ScrollHandle({ gridWindow, layout, offset, isHeld, onHold, onMove }) {
   const format = useFormat();
+  const monthKey = useLive(
+    () => isHeld && gridWindow.topSection.value.month.key,
+    [gridWindow, isHeld]
+  );
   const { maxOffset } = layout;
   const top = layout.headingHeight + space.xs;
   const travel = Math.max(1, layout.height - top - size.bar - space.gutter);
   const heldAt = useSharedValue(null);
   const grabbedAt = useSharedValue({ share: 0, y: 0 });
-  const hasMoved = useChangedWithin(row, LINGER);
+  const hasMoved = useChangedWithin(gridWindow.row, LINGER);
 
   // As state, so that positions which arrive faster than the grid draws are skipped.
   const [share, setShare] = useState(null);
@@ -70,10 +75,10 @@ export default function ScrollHandle({ layout, offset, row, month, isHeld, onHol
 
   return (
     <Animated.View aria-hidden style={[styles.slider, { top }, placed]}>
-      {isHeld && month.key && (
+      {monthKey && (
         <View testID="scroll-month" style={styles.bubble}>
           <Text variant="hand" color="nightText" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {format.month(month.key)}
+            {format.month(monthKey)}
           </Text>
         </View>
       )}

@@ -3,6 +3,8 @@ import keptPlace from "./keptPlace.js";
 import { indexesBetween, within } from "./layOutGrid.js";
 
 const SPARE_ROWS = 2;
+const FLING_POINTS_PER_MILLISECOND = 1;
+const LONGEST_STEP_OF_FLING = 200;
 
 /** Each photo stays in the slot that shows it, and a newcomer takes over a slot that is free. */
 function fillSlots(slots, cells, keepsIdle) {
@@ -24,8 +26,11 @@ export default function createGridWindow(firstLayout) {
   const layout = signal(firstLayout);
   const offset = signal(0);
   const row = computed(() => Math.floor(offset.value / layout.value.rowHeight));
+  const topSection = computed(() => layout.value.sectionAt(offset.value));
   // None on opening and after a leap, so that the rows in view come first.
   const spareRows = signal(0);
+  const isFlung = signal(false);
+  let scrolledAt;
   let drawn = { slots: [] };
   let heldId;
 
@@ -45,30 +50,48 @@ export default function createGridWindow(firstLayout) {
   return {
     layout,
     row,
-    lacksSpareRows: computed(() => spareRows.value < SPARE_ROWS),
-    drawSpareRows: () => void (spareRows.value = SPARE_ROWS),
 
     drawn: computed(() => {
       const { rowHeight, height, list, sectionsBetween, cellAt } = layout.value;
       const from = (row.value - spareRows.value) * rowHeight;
       const to = (row.value + 1 + spareRows.value) * rowHeight + height;
       const cells = indexesBetween(layout.value, from, to).map(cellAt);
+      const isSameLayout = drawn.layout === layout.value;
+      const slots = fillSlots(drawn.slots, cells, isSameLayout);
       drawn = {
         layout: layout.value,
-        slots: fillSlots(drawn.slots, cells, drawn.layout === layout.value),
+        slots,
+        // As they were before the fling, but never from another layout.
+        restingSlots: isFlung.value && isSameLayout ? drawn.restingSlots : slots,
+        isBehind: isFlung.value || spareRows.value < SPARE_ROWS,
         sections: list.months ? sectionsBetween(from, to) : []
       };
       return drawn;
     }),
 
-    topSection: computed(() => layout.value.sectionAt(offset.value)),
-    isPastFirstHeading: computed(() => offset.value > layout.value.sectionAt(0).top),
+    topSection,
+    pinnedSection: computed(() => {
+      const { list, sectionAt } = layout.value;
+      return list.months && offset.value > sectionAt(0).top ? topSection.value : null;
+    }),
 
-    noteScroll: (to) =>
+    noteScroll(to, time) {
+      const [distance, elapsed] = [Math.abs(to - offset.value), time - scrolledAt];
+      scrolledAt = time;
       batch(() => {
-        // Less than a point is only the scroll view's echo of a leap.
-        if (Math.abs(to - offset.value) >= 1) spareRows.value = SPARE_ROWS;
         offset.value = to;
+        // Less than a point is only an echo of the last move.
+        if (distance < 1) return;
+        spareRows.value = SPARE_ROWS;
+        isFlung.value =
+          elapsed < LONGEST_STEP_OF_FLING && distance > elapsed * FLING_POINTS_PER_MILLISECOND;
+      });
+    },
+
+    catchUp: () =>
+      batch(() => {
+        spareRows.value = SPARE_ROWS;
+        isFlung.value = false;
       }),
 
     // These return the offset that the scroll view has to take, or null when it is there already.

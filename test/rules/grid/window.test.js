@@ -114,6 +114,28 @@ test("the rows in view are drawn first, and the spare ones at the latest when sc
   }
 });
 
+test("controls that sit out a fling never lie over another photo, and catch up after it", () => {
+  fc.assert(
+    fc.property(someIds, someIds, fc.array(fc.nat(20_000)), (before, after, offsets) => {
+      const { grid, change } = scrolled(before, 0);
+      function fling(ids) {
+        offsets.forEach((offset, frame) => {
+          grid.noteScroll(offset, 16 * frame);
+          for (const control of grid.drawn.value.restingSlots.filter(Boolean)) {
+            assert.deepEqual(control, lay(ids).cellAt(ids.indexOf(control.id)));
+          }
+        });
+      }
+      fling(before);
+      change(after);
+      fling(after);
+      if (grid.drawn.value.isBehind) grid.catchUp();
+      assert.equal(grid.drawn.value.restingSlots, grid.drawn.value.slots);
+    }),
+    RUNS
+  );
+});
+
 test("opening and jumping read as many ids of 100,000 as of 1,000", () => {
   const [few, many] = [1000, 100_000].map((length) => {
     let reads = 0;
