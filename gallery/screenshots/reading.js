@@ -1,4 +1,5 @@
 import { computed, effect, signal } from "@preact/signals-core";
+import { SECOND } from "../../constants/time.js";
 import createQuickPass from "./quickPass.js";
 import createThoroughPass from "./thoroughPass.js";
 
@@ -53,7 +54,7 @@ export default function createReading(context, ledger) {
       unreadCount: unreadCount.value,
       finishesByItself: unreadCount.value <= thorough.allowance.value,
       unreadableCount: countAt("unreadable"),
-      timeLeft: unreadCount.value * thorough.pace.value
+      timeLeft: Math.max(SECOND, unreadCount.value * thorough.pace.value)
     })),
 
     readAll() {

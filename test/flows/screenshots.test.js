@@ -173,3 +173,12 @@ test("on a small phone, notices above an empty list scroll", async (t) => {
     return (await button("Sort them").boundingBox()).y < 280;
   }, true);
 });
+
+test("search results say how many are still unread, and Read all now reads them", async (t) => {
+  const { page, tap, search } = await openScreenshots(t, { photos: 1550, sorting: false });
+  const notice = page.getByText(/^10 screenshots are not fully read.* about [1-9]/);
+  await search("toshkent");
+  await notice.waitFor();
+  await tap("Read all now");
+  await notice.or(page.getByRole("progressbar")).waitFor({ state: "detached" });
+});
