@@ -83,11 +83,7 @@ export function createCollection(shared, ownerKey, { isRescue, makers = FEATURES
     ...features,
     ownerKey,
     isRescue,
-
-    async loadFirstScreen() {
-      await store.open();
-      await features.library.loadFirstScreen();
-    },
+    loadFirstScreen: features.library.loadFirstScreen,
 
     async loadTheRest() {
       await features.library.loadTheRest();

@@ -49,7 +49,8 @@ export default function createLibrary(context) {
     sizes: createSizes(context, catalog.forFeatures),
 
     async loadFirstScreen() {
-      await Promise.all([store.loadPages(firstScreen.value.pages), scanner.checkAccess()]);
+      const loading = store.open().then(() => store.loadPages(firstScreen.value.pages));
+      await Promise.all([loading, scanner.checkAccess()]);
       catalog.index.publish();
     },
 

@@ -21,8 +21,7 @@ export default async function launchGallery(
   const services = phone.launch({ inBackground });
   const gallery = createGallery({ ...services, ...server.servicesFor(services) });
   services.backgroundTask.define(gallery.workInBackground);
-  await services.backgroundTask.schedule();
-  await gallery.open();
+  await Promise.all([services.backgroundTask.schedule(), gallery.open()]);
   const isOpen = gallery.status.value.phase === "open";
   if (signIn && isOpen && !gallery.account.session.value) await gallery.account.signIn.start();
   if (settle) await phone.settle();
