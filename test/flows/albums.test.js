@@ -77,6 +77,8 @@ test("an album, from its making to its deletion", async (t) => {
     await becomes(onPage, [4, 5, 6]);
     await app.drag(button(photoOf(5)), { x: 130 });
     await becomes(onPage, [2, 3]);
+    // For a moment after a drag, the book takes a tap for that drag's end.
+    await page.waitForTimeout(400);
     await tap("2 May 2026. Write a caption");
     await field.fill("Kalta minor");
     await tap("Save", "3 May 2026. Write a caption");
