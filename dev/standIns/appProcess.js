@@ -46,7 +46,8 @@ export default function createAppProcess({ calls, callDelay, faults, memory }) {
   async function answer(name, method, args) {
     calls[name] += 1;
     await (callDelay ? realDelay(callDelay) : nextTurn());
-    if (faults.gate(name)) await app.waitFor(faults.gate(name));
+    const gate = faults.gate(name);
+    if (gate) await app.waitFor(gate);
     ensureAlive();
     faults.throwIfDue(name);
     try {

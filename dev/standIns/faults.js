@@ -34,9 +34,9 @@ export default function createFaults({ disk }) {
     failNext(name, { after = 0, times = 1, code = USUAL_CODES[name] ?? "phone_failed" } = {}) {
       failures.push({ name, after, times, code });
     },
-    hold(name) {
+    hold(name, { after = 0 } = {}) {
       if (!gates.has(name)) {
-        const gate = {};
+        const gate = { after };
         gate.opened = new Promise((resolve) => {
           gate.release = () => {
             if (gates.get(name) === gate) gates.delete(name);
@@ -65,7 +65,10 @@ export default function createFaults({ disk }) {
 
   return {
     controls,
-    gate: (name) => gates.get(name)?.opened,
+    gate(name) {
+      const gate = gates.get(name);
+      return gate && gate.after-- <= 0 ? gate.opened : null;
+    },
     throwIfDue(name) {
       const failure = failures.find((each) => each.name === name && each.times > 0);
       if (!failure || failure.after-- > 0) return;

@@ -241,15 +241,9 @@ test("the months show while records are loading, and none is called reviewed ear
       for (const id of library.photos().slice(0, 150))
         await cleanup.review.judge({ id, verdict: "kept" });
     },
-    // Access is asked for between the first rows and the rest.
-    beforeLaunch({ faults, calls }) {
-      const letOpen = faults.hold("photos.access");
-      const watch = setInterval(() => {
-        if (!calls["photos.access"]) return;
-        clearInterval(watch);
-        window.loadTheRest = faults.hold("storage.getMany");
-        letOpen();
-      });
+    // The first screen takes one read of each database.
+    beforeLaunch({ faults }) {
+      window.loadTheRest = faults.hold("storage.getMany", { after: 2 });
     }
   });
   const may = partsOf(app).month("May 2026");
