@@ -41,6 +41,8 @@ export default function createTimelineBuilder({ takenAt, monthOf }) {
   function merge(ids, newcomers) {
     newcomers.sort(newestFirst);
     let next = firstIndexWhere(ids.length, (at) => newestFirst(ids[at], newcomers[0]) > 0);
+    // A load or a scan mostly appends, which needs one copy of the month and not three.
+    if (next === ids.length) return ids.concat(newcomers);
     const merged = ids.slice(0, next);
     for (const newcomer of newcomers) {
       while (next < ids.length && newestFirst(ids[next], newcomer) < 0) merged.push(ids[next++]);
