@@ -16,3 +16,6 @@ export const shadow = {
   card: { boxShadow: "0 2.5px 4px rgba(74, 55, 46, 0.16)" },
   raised: { boxShadow: "0 6px 20px rgba(74, 55, 46, 0.25)" }
 };
+
+/** Stops a FlashList from scrolling to hold its first row in place when its data changes. */
+export const NO_ANCHOR = { disabled: true };

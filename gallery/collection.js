@@ -1,5 +1,6 @@
 import createAlbums from "./albums/albums.js";
 import createCapsules from "./capsules/capsules.js";
+import { wipeReminders } from "./capsules/reminders.js";
 import createCleanup from "./cleanup/cleanup.js";
 import createLibrary from "./library/library.js";
 import createScreenshots from "./screenshots/screenshots.js";
@@ -109,7 +110,5 @@ export async function wipeCollection(services, ownerKey) {
   await wipeVault(services, ownerKey);
   await databaseOf(services, ownerKey).clear();
   await services.photos.clearCaches();
-  const { notifications } = services;
-  const owned = (await notifications.pendingIds()).filter((id) => id.startsWith(ownerKey));
-  await Promise.all(owned.map((id) => notifications.cancel(id)));
+  await wipeReminders(services, ownerKey);
 }

@@ -3,7 +3,7 @@ import { useRouter, useScrollToTop } from "expo-router";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { space } from "../../constants/layout.js";
+import { NO_ANCHOR, space } from "../../constants/layout.js";
 import { useCollection } from "../../contexts/CollectionContext.js";
 import { useGallery } from "../../contexts/GalleryContext.js";
 import useLiveInFront from "../../contexts/useLiveInFront.js";
@@ -17,7 +17,6 @@ import MonthCard from "./MonthCard.jsx";
 import QuickWins from "./QuickWins.jsx";
 import useCleanupInFront from "./useCleanupInFront.js";
 
-const NO_ANCHOR = { disabled: true };
 const keyOf = (month) => month.key;
 const drawMonth = ({ item }) => <MonthCard monthKey={item.key} coverId={item.ids[0]} />;
 

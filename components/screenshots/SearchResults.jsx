@@ -2,14 +2,13 @@ import { FlashList } from "@shopify/flash-list";
 import { useScrollToTop } from "expo-router";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import { space } from "../../constants/layout.js";
+import { NO_ANCHOR, space } from "../../constants/layout.js";
 import { useGallery } from "../../contexts/GalleryContext.js";
 import EmptyList from "../common/EmptyList.jsx";
 import ResultCard from "./ResultCard.jsx";
 
 // The list lays out all that it is given at every key, so it is given more only as it scrolls.
 const FIRST_HELPING = 24;
-const NO_ANCHOR = { disabled: true };
 
 export default function SearchResults({ list, query, selection, header, empty, onOpen }) {
   const { presence } = useGallery();

@@ -1,6 +1,6 @@
 import { computed, signal } from "@preact/signals-core";
 import SandiqError from "../../utils/SandiqError.js";
-import toHex from "../../utils/toHex.js";
+import { hashOf, utf8 } from "../../utils/bytes.js";
 import createDeletion from "./deletion.js";
 import createSignIn from "./signIn.js";
 
@@ -17,7 +17,7 @@ export default function createAccount(context) {
   const deletion = createDeletion(context);
 
   async function ownerKeyOf(contact) {
-    return toHex(await crypto.sha256(new TextEncoder().encode(contact))).slice(0, 20);
+    return (await hashOf(crypto, utf8(contact))).slice(0, 20);
   }
 
   // An unreadable token must not keep the owner from leaving.

@@ -96,7 +96,7 @@ export default function createCapsules(context) {
       const opened = await store.change((draft) => {
         refuseIfSealed(id);
         if (get(id)?.state !== "due") return null;
-        shelf.patch(draft, id, { openedAt: clock.now() });
+        draft.patch(records, id, { openedAt: clock.now() });
         return draft.get(records, id);
       });
       if (opened) await reminders.withdraw(opened.notificationId);

@@ -5,6 +5,14 @@ import i18n from "../../locales/i18n.js";
 // What the phone refuses is tried again on each return, and the tab's badge needs none of it.
 const shrugOff = () => {};
 
+const pendingIdsOf = async (notifications, ownerKey) =>
+  (await notifications.pendingIds()).filter((id) => id.startsWith(ownerKey));
+
+export async function wipeReminders({ notifications }, ownerKey) {
+  const owned = await pendingIdsOf(notifications, ownerKey);
+  await Promise.all(owned.map((id) => notifications.cancel(id)));
+}
+
 function wordingIn(language) {
   const t = i18n.getFixedT(language, "capsules");
   return {
@@ -33,14 +41,14 @@ export default function createReminders(context, shelf) {
         .then(() => scheduled.push(id), shrugOff);
     }
     await store.change((draft) =>
-      scheduled.forEach((id) => shelf.patch(draft, id, { remindedIn }))
+      scheduled.forEach((id) => draft.patch(shelf.records, id, { remindedIn }))
     );
   }
 
   async function bringInStep() {
     if (isClosed) return;
     areOff.value = !(await notifications.allowed());
-    const pending = (await notifications.pendingIds()).filter((id) => id.startsWith(ownerKey));
+    const pending = await pendingIdsOf(notifications, ownerKey);
     const nearest = shelf.inState("sealed").slice(0, notifications.limit);
     // Android delivers late, so a due capsule's notification may still be on its way.
     const due = shelf.inState("due");

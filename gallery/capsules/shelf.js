@@ -41,12 +41,6 @@ export default function createShelf({ store, services: { clock } }) {
     stopAlarm,
 
     inState: (state) =>
-      state === "opened" ? opened.value : unopened.value.filter((each) => stateOf(each) === state),
-
-    /** Does nothing to a capsule that has been deleted. */
-    patch(draft, id, fields) {
-      const record = draft.get(records, id);
-      if (record) draft.set(records, id, { ...record, ...fields });
-    }
+      state === "opened" ? opened.value : unopened.value.filter((each) => stateOf(each) === state)
   };
 }

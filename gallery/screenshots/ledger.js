@@ -94,10 +94,7 @@ export default function createLedger({ store, library }) {
         draft.set(states, photo.id, { ...before, pass: "unreadable" });
       }),
 
-    patch(draft, id, fields) {
-      const before = draft.get(states, id);
-      if (before) draft.set(states, id, { ...before, ...fields });
-    },
+    patch: (draft, id, fields) => draft.patch(states, id, fields),
 
     chooseCategory: (ids, category) =>
       store.change((draft) => ids.forEach((id) => draft.set(chosenCategories, id, category)))

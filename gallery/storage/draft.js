@@ -27,6 +27,12 @@ export default function createDraft(savedLengths) {
       return id;
     },
 
+    /** Changes some fields of a stored object. Does nothing once it has been removed. */
+    patch(table, id, fields) {
+      const before = get(table, id);
+      if (before) set(table, id, { ...before, ...fields });
+    },
+
     remove(table, id) {
       if (!table.peek || get(table, id) !== undefined) set(table, id, undefined);
     },

@@ -2,7 +2,7 @@ import { HOUR } from "../../constants/time.js";
 import SandiqError from "../../utils/SandiqError.js";
 import { identityOf } from "../library/photoRecord.js";
 import { grantsAccess } from "../library/scanner.js";
-import { matchesProof, proofOf } from "./bytes.js";
+import { matchesProof, proofOf } from "./proof.js";
 
 const RECENT_ASSETS = 1000;
 

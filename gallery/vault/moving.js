@@ -1,5 +1,5 @@
 import SandiqError from "../../utils/SandiqError.js";
-import toHex from "../../utils/toHex.js";
+import { toHex } from "../../utils/bytes.js";
 import createCopying from "./copying.js";
 
 /**

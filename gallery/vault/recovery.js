@@ -1,6 +1,6 @@
 import { signal } from "@preact/signals-core";
 import SandiqError from "../../utils/SandiqError.js";
-import { utf8 } from "./bytes.js";
+import { utf8 } from "../../utils/bytes.js";
 import placesOf from "./places.js";
 import { sealFile, unsealFile } from "./sealedFile.js";
 

@@ -1,5 +1,5 @@
 import SandiqError from "../../utils/SandiqError.js";
-import { utf8 } from "./bytes.js";
+import { utf8 } from "../../utils/bytes.js";
 
 // docs/vault.md describes the format.
 const MAGIC = 0x534e4451;

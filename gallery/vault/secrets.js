@@ -1,7 +1,6 @@
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from "../../constants/limits.js";
 import SandiqError from "../../utils/SandiqError.js";
-import toHex from "../../utils/toHex.js";
-import { fromHex, hashOf, utf8 } from "./bytes.js";
+import { fromHex, hashOf, toHex, utf8 } from "../../utils/bytes.js";
 import placesOf from "./places.js";
 import wipeVault from "./wipeVault.js";
 

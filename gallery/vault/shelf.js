@@ -1,5 +1,5 @@
 import { signal } from "@preact/signals-core";
-import { matchesProof, proofOf } from "./bytes.js";
+import { matchesProof, proofOf } from "./proof.js";
 import placesOf from "./places.js";
 import { sealFile, unsealFile } from "./sealedFile.js";
 

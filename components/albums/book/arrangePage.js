@@ -1,5 +1,6 @@
 import { wobble } from "../../paper/byHand.js";
 import { fitPrint } from "../../paper/printShape.js";
+import total from "../../../utils/total.js";
 
 const GAP = 16;
 const NOTE_GAP = { below: 7, beside: 14 };
@@ -14,7 +15,6 @@ const CLIPPED_NOTE_PENALTY = 3;
 // The ways to deal a page's photos into rows, in reading order.
 const GROUPINGS = [[], [[1]], [[1, 1], [2]], [[1, 1, 1], [1, 2], [2, 1], [3]]];
 
-const total = (numbers) => numbers.reduce((sum, number) => sum + number, 0);
 const best = (options) => options.reduce((one, other) => (other.score > one.score ? other : one));
 
 /** The largest print that a cell has room for, with its note below it or beside it. */

@@ -1,8 +1,8 @@
 import firstIndexWhere from "../../../utils/firstIndexWhere.js";
+import total from "../../../utils/total.js";
 
 const ROOMY_RHYTHM = [2, 3, 2, 2, 3];
 const TIGHT_RHYTHM = [2];
-const total = (counts) => counts.reduce((sum, count) => sum + count, 0);
 
 /**
  * Which photos share a page. The title page has one, and the rest follow a rhythm that does not

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
-import { space } from "../../../constants/layout.js";
+import { NO_ANCHOR, space } from "../../../constants/layout.js";
 import { useCollection } from "../../../contexts/CollectionContext.js";
 import useBottomInset from "../../../contexts/useBottomInset.js";
 import useOpenViewer from "../../../contexts/useOpenViewer.js";
@@ -17,8 +17,6 @@ import useCapsulePhotos from "../useCapsulePhotos.js";
 import Arriving from "./Arriving.jsx";
 import Letter from "./Letter.jsx";
 import PrintRow, { intoRows } from "./PrintRow.jsx";
-
-const NO_ANCHOR = { disabled: true };
 
 /** The chest with its first prints, then the note, then the other prints. Seeing it opens it. */
 export default function Reveal({ capsule }) {

@@ -3,7 +3,7 @@ import { useScrollToTop } from "expo-router";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { space } from "../../../constants/layout.js";
+import { NO_ANCHOR, space } from "../../../constants/layout.js";
 import { chunks } from "../../../utils/chunks.js";
 import Text from "../../common/Text.jsx";
 import useCapsule from "../useCapsule.js";
@@ -16,7 +16,6 @@ const SHELVES = {
   sealed: { Tile: SealedChest, columns: 2 },
   opened: { Tile: OpenedPile, columns: 2 }
 };
-const NO_ANCHOR = { disabled: true };
 
 /** Each state's heading, which has no `ids`, and then its rows. Tracked. */
 export const rowsOf = (capsules) =>

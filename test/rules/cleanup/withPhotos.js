@@ -2,7 +2,7 @@ import { MINUTE } from "../../../constants/time.js";
 import createSimulatedPhone from "../../../dev/standIns/simulatedPhone.js";
 import launchGallery from "../../support/launchGallery.js";
 
-export const PROFILES = ["ios", "android", "oldAndroid"];
+export { PROFILES } from "../../../dev/standIns/simulatedPhone.js";
 export const MAY = "2026-05";
 
 /** Newest first, and each 1,000 bytes larger than the one before. */

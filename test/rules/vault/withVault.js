@@ -6,7 +6,7 @@ import launchGallery from "../../support/launchGallery.js";
 
 export const PIN = "2580";
 export const OTHER_PIN = "13791379";
-export const PROFILES = ["ios", "android", "oldAndroid"];
+export { PROFILES } from "../../../dev/standIns/simulatedPhone.js";
 
 const IN_2019 = Date.parse("2019-03-21T10:00:00Z");
 
